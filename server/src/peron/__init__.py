@@ -1,0 +1,1 @@
+"""Peron's HTTP API and feed worker."""
