@@ -1,0 +1,40 @@
+"""The `peron` command."""
+
+import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import typer
+from sqlalchemy.exc import OperationalError
+
+from peron.clock import SystemClock
+from peron.logs import configure_logging
+from peron.migrations import migrate_database
+from peron.settings import DatabaseSettings, WorkerSettings, load_settings
+from peron.worker import run_worker
+
+app = typer.Typer(help="Operate the Peron server.", no_args_is_help=True, add_completion=False)
+
+
+@contextmanager
+def exit_on_database_outage() -> Iterator[None]:
+    try:
+        yield
+    except OperationalError as error:
+        raise SystemExit(f"Cannot use the database in DATABASE_URL: {error.orig}") from None
+
+
+@app.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database to the current schema."""
+    with exit_on_database_outage():
+        migrate_database(load_settings(DatabaseSettings).database_url)
+    typer.echo("The database schema is current.")
+
+
+@app.command("worker")
+def start_worker() -> None:
+    """Run the scheduled jobs, each also once at start."""
+    settings = load_settings(WorkerSettings)
+    configure_logging()
+    asyncio.run(run_worker(settings, SystemClock()))

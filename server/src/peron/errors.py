@@ -1,0 +1,120 @@
+"""Named API errors, and the handlers that give every failure a `{code, detail}` body."""
+
+from collections.abc import Mapping
+from enum import StrEnum, auto
+from typing import Any, ClassVar
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc as database_errors
+from starlette.exceptions import HTTPException
+
+from peron.schemas import Schema
+
+logger = structlog.get_logger()
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = auto()
+    NOT_FOUND = auto()
+    METHOD_NOT_ALLOWED = auto()
+    BODY_TOO_LARGE = auto()
+    INTERNAL_ERROR = auto()
+    DATABASE_UNAVAILABLE = auto()
+
+    SAME_STATION = auto()
+    DATE_OUT_OF_RANGE = auto()
+    STATION_NOT_FOUND = auto()
+    TIMETABLE_NOT_PUBLISHED = auto()
+    TRAIN_NOT_FOUND = auto()
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    detail: str
+    """Technical description for developers. Clients show their own text for `code`."""
+
+
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+    "5XX": {"model": ErrorResponse, "description": "The server or a dependency failed"},
+}
+
+
+class ApiError(Exception):
+    """Base of the named errors. A subclass sets `status_code` and `code`."""
+
+    status_code: ClassVar[int]
+    code: ClassVar[ErrorCode]
+
+    def __init__(self, detail: str, headers: Mapping[str, str] | None = None) -> None:
+        super().__init__(detail)
+        self.detail = detail
+        self.headers = headers
+
+    def build_body(self) -> ErrorResponse:
+        return ErrorResponse(code=self.code, detail=self.detail)
+
+    def build_response(self) -> JSONResponse:
+        body = self.build_body().model_dump(mode="json", exclude_none=True)
+        return JSONResponse(body, self.status_code, self.headers)
+
+
+class InvalidRequestError(ApiError):
+    status_code = 422
+    code = ErrorCode.INVALID_REQUEST
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = ErrorCode.NOT_FOUND
+
+
+class MethodNotAllowedError(ApiError):
+    status_code = 405
+    code = ErrorCode.METHOD_NOT_ALLOWED
+
+
+class InternalError(ApiError):
+    status_code = 500
+    code = ErrorCode.INTERNAL_ERROR
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = ErrorCode.DATABASE_UNAVAILABLE
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        return error.build_response()
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        # The rejected input is omitted because it can be a password.
+        problems = (
+            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
+        )
+        return InvalidRequestError("; ".join(problems)).build_response()
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+        error_classes = {404: NotFoundError, 405: MethodNotAllowedError}
+        error_class = error_classes.get(error.status_code, InvalidRequestError)
+        return error_class(error.detail, error.headers).build_response()
+
+    @app.exception_handler(database_errors.OperationalError)
+    @app.exception_handler(database_errors.TimeoutError)
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", cause=type(error.__cause__ or error).__name__)
+        return DatabaseUnavailableError("the database is unavailable").build_response()
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        # Starlette re-raises the error after this response, and uvicorn logs it.
+        return InternalError("unexpected server error").build_response()

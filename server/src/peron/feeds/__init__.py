@@ -1,0 +1,1 @@
+"""Downloads and parses the upstream feeds. No database access."""

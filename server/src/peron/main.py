@@ -1,0 +1,62 @@
+"""The API application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from peron import health
+from peron.body_limit import BodyLimitMiddleware
+from peron.clock import Clock, SystemClock
+from peron.database import create_engine, create_session_factory
+from peron.errors import ERROR_RESPONSES, register_error_handlers
+from peron.logs import configure_logging
+from peron.settings import ApiSettings, load_settings
+
+GZIP_LEVEL = 4
+
+ROUTERS = [
+    health.router,
+]
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: ApiSettings = app.state.settings
+    engine = create_engine(settings.database_url, settings.database_pool_size)
+    app.state.session_factory = create_session_factory(engine)
+    try:
+        yield
+    finally:
+        await engine.dispose()
+
+
+def create_base_app() -> FastAPI:
+    """Return the routes and error handlers alone, which define the OpenAPI document."""
+    app = FastAPI(
+        title="Peron",
+        version=version("peron"),
+        lifespan=manage_resources,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
+    app = create_base_app()
+    app.state.settings = settings
+    app.state.clock = clock
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(load_settings(ApiSettings), SystemClock())

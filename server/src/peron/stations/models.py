@@ -1,0 +1,28 @@
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from peron.database import Base
+
+
+class Station(Base):
+    """A station. One that leaves the feed stays, so that saved routes keep their names."""
+
+    __tablename__ = "station"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    """ASCII slug of `name`."""
+    name: Mapped[str]
+    lat: Mapped[float]
+    lon: Mapped[float]
+    departure_count: Mapped[int] = mapped_column(server_default="0")
+    """Departures in the imported date window."""
+
+
+class Hop(Base):
+    """Two consecutive stops of some train, with the stations that it passes between them."""
+
+    __tablename__ = "hop"
+
+    from_station_id: Mapped[str] = mapped_column(ForeignKey("station.id"), primary_key=True)
+    to_station_id: Mapped[str] = mapped_column(ForeignKey("station.id"), primary_key=True)
+    via_station_ids: Mapped[list[str]]

@@ -1,0 +1,1 @@
+"""Timetable import and search."""

@@ -1,0 +1,1 @@
+"""Dated trains, their stop times and their live status."""

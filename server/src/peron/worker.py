@@ -1,0 +1,79 @@
+"""The worker: runs the scheduled jobs while it holds the active-worker advisory lock."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import UTC, datetime
+
+import httpx
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import func, select
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from peron.clock import Clock
+from peron.database import AdvisoryLock, create_engine, create_session_factory
+from peron.scheduling import Job, JobContext
+from peron.settings import WorkerSettings
+
+LOCK_CHECK_INTERVAL_SECONDS = 2.0
+
+logger = structlog.get_logger()
+
+
+def list_jobs(settings: WorkerSettings) -> list[Job]:
+    return []
+
+
+def start_scheduler(jobs: Sequence[Job], context: JobContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    for job in jobs:
+        scheduler.add_job(
+            job.function,
+            "interval",
+            args=[context],
+            seconds=job.interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+            misfire_grace_time=None,
+        )
+    scheduler.start()
+    return scheduler
+
+
+async def run_jobs_under_lock(
+    engine: AsyncEngine, jobs: Sequence[Job], context: JobContext
+) -> None:
+    """Wait for the lock, then run `jobs` until the connection that holds the lock fails."""
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        try_lock = select(func.pg_try_advisory_lock(AdvisoryLock.ACTIVE_WORKER.value))
+        while not await connection.scalar(try_lock):  # noqa: ASYNC110
+            await asyncio.sleep(LOCK_CHECK_INTERVAL_SECONDS)
+
+        logger.info("worker_active")
+        scheduler = start_scheduler(jobs, context)
+        try:
+            while True:
+                await asyncio.sleep(LOCK_CHECK_INTERVAL_SECONDS)
+                await connection.execute(select(1))
+        finally:
+            scheduler.shutdown(wait=False)
+            # Closing the connection releases the lock; returning it to the pool would not.
+            await connection.invalidate()
+
+
+async def run_worker(settings: WorkerSettings, clock: Clock) -> None:
+    """Run until cancelled. After a database outage the worker competes for the lock again."""
+    engine = create_engine(settings.database_url)
+    try:
+        async with httpx.AsyncClient() as http_client:
+            context = JobContext(settings, clock, create_session_factory(engine), http_client)
+            logger.info("worker_started")
+            while True:
+                try:
+                    await run_jobs_under_lock(engine, list_jobs(settings), context)
+                except DBAPIError as error:
+                    logger.error("database_unavailable", cause=str(error.orig))
+                await asyncio.sleep(LOCK_CHECK_INTERVAL_SECONDS)
+    finally:
+        await engine.dispose()

@@ -1,0 +1,112 @@
+"""Fixtures on a real PostgreSQL server, in a database that each run creates and drops."""
+
+import os
+import uuid
+from pathlib import Path
+
+import httpx
+import psycopg
+import pytest
+from sqlalchemy import make_url
+
+from peron.database import Base, create_engine, create_session_factory
+from peron.main import create_app
+from peron.migrations import migrate_database
+from peron.scheduling import JobContext
+from peron.settings import ApiSettings, WorkerSettings
+from tests.builders import parse_time
+from tests.fakes import FakeClock, FakeFeedServer
+
+POSTGRES_URL = os.environ.get("POSTGRES_URL", "postgresql://postgres@localhost:5432")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    try:
+        connection = psycopg.connect(POSTGRES_URL, autocommit=True, connect_timeout=5)
+    except psycopg.OperationalError as error:
+        pytest.exit(
+            f"Cannot connect to PostgreSQL: {error}\n"
+            "Start it, or set POSTGRES_URL=postgresql://user:password@host:port "
+            "to a role that can create databases.",
+            returncode=1,
+        )
+    name = f"peron_test_{uuid.uuid4().hex[:12]}"
+    url = make_url(POSTGRES_URL).set(database=name).render_as_string(hide_password=False)
+    with connection:
+        connection.execute(f"CREATE DATABASE {name}")
+        try:
+            connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
+            migrate_database(url)
+            yield url
+        finally:
+            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@pytest.fixture
+async def session_factory(database_url):
+    """A session factory on an empty database."""
+    engine = create_engine(database_url)
+    async with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+    yield create_session_factory(engine)
+    await engine.dispose()
+
+
+@pytest.fixture
+async def session(session_factory):
+    async with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def clock():
+    """07:00 in Zagreb on `builders.TODAY`, a Tuesday."""
+    return FakeClock(parse_time("07:00"))
+
+
+@pytest.fixture
+def api_settings(database_url):
+    return ApiSettings(database_url=database_url, response_cache_ttl_seconds=0)
+
+
+@pytest.fixture
+async def app(api_settings, clock, session_factory):
+    app = create_app(api_settings, clock)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://api.test") as client:
+        yield client
+
+
+@pytest.fixture
+def feed_server():
+    return FakeFeedServer()
+
+
+@pytest.fixture
+async def job_context(database_url, clock, session_factory, feed_server):
+    """A job context whose HTTP client reaches only `feed_server`."""
+    settings = WorkerSettings(
+        database_url=database_url,
+        gtfs_url="http://feeds.test/gtfs.zip",
+        gtfs_realtime_url="http://feeds.test/trip_updates.pb",
+        notices_url="http://feeds.test/notices",
+    )
+    transport = httpx.MockTransport(feed_server.handle_request)
+    async with httpx.AsyncClient(transport=transport) as http_client:
+        yield JobContext(settings, clock, session_factory, http_client)
+
+
+@pytest.fixture(scope="session")
+def real_feed_directory():
+    directory = os.environ.get("REAL_FEED_DIRECTORY")
+    if not directory:
+        pytest.skip("REAL_FEED_DIRECTORY is unset")
+    return Path(directory)
