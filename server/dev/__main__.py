@@ -1,0 +1,60 @@
+"""`python -m dev`: the commands behind `npm run dev`."""
+
+import asyncio
+from contextlib import suppress
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from dev.cors import allow_browser_preview
+from dev.database import prepare_database
+from dev.settings import DevSettings, build_api_settings, build_worker_settings
+from dev.stand_ins import create_stand_in_app
+from peron.clock import SystemClock
+from peron.logs import configure_logging
+from peron.main import create_app
+from peron.settings import load_settings
+from peron.worker import run_worker
+
+cli = typer.Typer(help="Run the server against local stand-ins.", add_completion=False)
+
+
+@cli.command("prepare")
+def prepare(reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
+    """Create and migrate the dev database."""
+    prepare_database(load_settings(DevSettings), reset)
+
+
+@cli.command("stand-ins")
+def serve_stand_ins() -> None:
+    """Serve the simulated feeds and the control routes."""
+    settings = load_settings(DevSettings)
+    app = create_stand_in_app(settings, SystemClock())
+    uvicorn.run(allow_browser_preview(app), port=settings.stand_in_port, log_level="warning")
+
+
+@cli.command("api")
+def serve_api() -> None:
+    """Serve the production API, with CORS for the browser preview."""
+    settings = load_settings(DevSettings)
+    configure_logging()
+    app = create_app(build_api_settings(settings), SystemClock())
+    uvicorn.run(
+        allow_browser_preview(app),
+        host=settings.dev_api_host,
+        port=settings.api_port,
+        log_config=None,
+    )
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run the production worker on the simulated feeds."""
+    configure_logging()
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_worker(build_worker_settings(load_settings(DevSettings)), SystemClock()))
+
+
+if __name__ == "__main__":
+    cli()

@@ -1,0 +1,45 @@
+"""The state that the dev panel and the end-to-end tests change, and its routes."""
+
+from enum import StrEnum
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Request
+from pydantic import ConfigDict
+
+from peron.schemas import Schema
+
+
+class TrafficStatus(StrEnum):
+    NORMAL = "normal"
+    DISRUPTED = "disrupted"
+    SEVERE = "severe"
+
+
+class ControlState(Schema):
+    model_config = ConfigDict(extra="forbid")
+
+    feed_outage: bool = False
+    traffic_status: TrafficStatus = TrafficStatus.DISRUPTED
+
+
+def get_control_state(request: Request) -> ControlState:
+    state: ControlState = request.app.state.control
+    return state
+
+
+ControlStateDependency = Annotated[ControlState, Depends(get_control_state)]
+
+router = APIRouter(prefix="/control")
+
+
+@router.get("")
+async def read_control(state: ControlStateDependency) -> ControlState:
+    return state
+
+
+@router.patch("")
+async def update_control(changes: ControlState, state: ControlStateDependency) -> ControlState:
+    """Changes the fields that the body names and keeps the others."""
+    for field_name in changes.model_fields_set:
+        setattr(state, field_name, getattr(changes, field_name))
+    return state
