@@ -38,13 +38,15 @@ async def create_stations(session, *station_ids):
 async def create_train(session, number="4050", stops=None, run_date=TODAY, **train_columns):
     """Commit a train and its stations. `stops` maps a station id to "HH:MM" or "HH:MM-HH:MM"."""
     stops = stops or {ZAGREB: "08:00", "jastrebarsko": "08:30", "karlovac": "09:00"}
-    await create_stations(session, *stops)
+    path_station_ids = train_columns.setdefault("path_station_ids", list(stops))
+    await create_stations(session, *path_station_ids)
     trip_id = train_columns.pop("trip_id", f"{run_date}_{number}")
     stop_times = [
         StopTime(
             trip_id=trip_id,
             seq=seq,
             station_id=station_id,
+            path_index=path_station_ids.index(station_id),
             sched_arr=parse_time(times.split("-")[0], run_date),
             sched_dep=parse_time(times.split("-")[-1], run_date),
             feed_stop_id=f"stop-{station_id}",

@@ -4,7 +4,7 @@ Every datetime inside the server is in UTC, because Python subtracts and compare
 the same zone by wall clock, which is wrong on DST nights.
 """
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -32,3 +32,8 @@ def get_instant(local_date: date, local_time: time = time.min) -> datetime:
     A time in the skipped DST hour moves one hour later; a repeated time is its first occurrence.
     """
     return datetime.combine(local_date, local_time, RAILWAY_TIME_ZONE).astimezone(UTC)
+
+
+def get_day_bounds(local_date: date) -> tuple[datetime, datetime]:
+    """Return the UTC instants at which `local_date` and the following date start."""
+    return get_instant(local_date), get_instant(local_date + timedelta(days=1))

@@ -34,9 +34,17 @@ async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSes
         yield session
 
 
+async def open_read_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with connection.app.state.read_session_factory() as session:
+        yield session
+
+
 AppSettings = Annotated[ApiSettings, Depends(get_settings)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
 """The request's transaction: committed before the response is sent, rolled back on any error."""
+
+ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
+"""An autocommit session for public feed reads, which saves the BEGIN and COMMIT round trips."""

@@ -13,12 +13,17 @@ from peron.clock import Clock, SystemClock
 from peron.database import create_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
 from peron.logs import configure_logging
+from peron.response_cache import GZIP_LEVEL, ResponseCache
 from peron.settings import ApiSettings, load_settings
-
-GZIP_LEVEL = 4
+from peron.stations.router import router as stations_router
+from peron.timetable.router import router as timetable_router
+from peron.trains.router import router as trains_router
 
 ROUTERS = [
     health.router,
+    stations_router,
+    timetable_router,
+    trains_router,
 ]
 
 
@@ -27,6 +32,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: ApiSettings = app.state.settings
     engine = create_engine(settings.database_url, settings.database_pool_size)
     app.state.session_factory = create_session_factory(engine)
+    app.state.read_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     try:
         yield
     finally:
@@ -52,6 +60,7 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     app = create_base_app()
     app.state.settings = settings
     app.state.clock = clock
+    app.state.response_cache = ResponseCache(clock, settings.response_cache_ttl_seconds)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     return app

@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from peron.clock import RAILWAY_TIME_ZONE
@@ -15,6 +15,11 @@ def convert_to_local_time(instant: datetime) -> datetime:
 
 LocalDateTime = Annotated[datetime, AfterValidator(convert_to_local_time)]
 """A response datetime, serialised with the railway's UTC offset."""
+
+Identifier = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=200, pattern=r"^[^\x00]*$")
+]
+"""A station id, trip id or train number from a request. PostgreSQL text cannot hold NUL."""
 
 
 class Schema(BaseModel):

@@ -1,1 +1,1 @@
-"""Stations and the station sequence of each hop."""
+"""Stations."""

@@ -1,4 +1,3 @@
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from peron.database import Base
@@ -16,13 +15,3 @@ class Station(Base):
     lon: Mapped[float]
     departure_count: Mapped[int] = mapped_column(server_default="0")
     """Departures in the imported date window."""
-
-
-class Hop(Base):
-    """Two consecutive stops of some train, with the stations that it passes between them."""
-
-    __tablename__ = "hop"
-
-    from_station_id: Mapped[str] = mapped_column(ForeignKey("station.id"), primary_key=True)
-    to_station_id: Mapped[str] = mapped_column(ForeignKey("station.id"), primary_key=True)
-    via_station_ids: Mapped[list[str]]

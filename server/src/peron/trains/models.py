@@ -41,6 +41,8 @@ class Train(Base):
     """Scheduled departure from the origin."""
     sched_arr: Mapped[datetime]
     """Scheduled arrival at the destination."""
+    path_station_ids: Mapped[list[str]]
+    """Every station on the way, in order: the stops and the stations between them."""
     feed_trip_id: Mapped[str]
     """GTFS `trip_id`, used only to match live updates."""
     schedule_hash: Mapped[str]
@@ -57,6 +59,9 @@ class Train(Base):
     """Last known delay at the next stop, however old `live_updated_at` is."""
     next_seq: Mapped[int | None]
     next_station_id: Mapped[str | None] = mapped_column(ForeignKey(Station.id))
+    next_sched_time: Mapped[datetime | None]
+    """Arrival at the next stop, or the departure while the train stands there."""
+    next_exp_time: Mapped[datetime | None]
     lat: Mapped[float | None]
     lon: Mapped[float | None]
     progress: Mapped[float] = mapped_column(server_default="0")
@@ -81,6 +86,8 @@ class StopTime(Base):
     """Zero-based index along the train."""
     # No foreign key: stations are never deleted, and the check would slow an import by a third.
     station_id: Mapped[str]
+    path_index: Mapped[int]
+    """Index of this stop in `Train.path_station_ids`."""
     sched_arr: Mapped[datetime | None]
     sched_dep: Mapped[datetime | None]
     can_board: Mapped[bool] = mapped_column(server_default=true())

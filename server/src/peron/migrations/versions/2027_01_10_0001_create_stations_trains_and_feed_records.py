@@ -39,19 +39,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_timetable_feed")),
     )
     op.create_table(
-        "hop",
-        sa.Column("from_station_id", sa.Text(), nullable=False),
-        sa.Column("to_station_id", sa.Text(), nullable=False),
-        sa.Column("via_station_ids", sa.ARRAY(sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["from_station_id"], ["station.id"], name=op.f("fk_hop_from_station_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["to_station_id"], ["station.id"], name=op.f("fk_hop_to_station_id")
-        ),
-        sa.PrimaryKeyConstraint("from_station_id", "to_station_id", name=op.f("pk_hop")),
-    )
-    op.create_table(
         "train",
         sa.Column("trip_id", sa.Text(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
@@ -74,6 +61,7 @@ def upgrade() -> None:
         sa.Column("destination_id", sa.Text(), nullable=False),
         sa.Column("sched_dep", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sched_arr", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("path_station_ids", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("feed_trip_id", sa.Text(), nullable=False),
         sa.Column("schedule_hash", sa.Text(), nullable=False),
         sa.Column("withdrawn", sa.Boolean(), server_default=sa.text("false"), nullable=False),
@@ -97,6 +85,8 @@ def upgrade() -> None:
         sa.Column("delay_min", sa.Integer(), nullable=True),
         sa.Column("next_seq", sa.Integer(), nullable=True),
         sa.Column("next_station_id", sa.Text(), nullable=True),
+        sa.Column("next_sched_time", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_exp_time", sa.DateTime(timezone=True), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lon", sa.Double(), nullable=True),
         sa.Column("progress", sa.Double(), server_default="0", nullable=False),
@@ -119,6 +109,7 @@ def upgrade() -> None:
         sa.Column("station_id", sa.Text(), nullable=False),
         sa.Column("sched_arr", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sched_dep", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("path_index", sa.Integer(), nullable=False),
         sa.Column("can_board", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column("can_alight", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column("track", sa.Text(), nullable=True),
@@ -154,7 +145,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_train_run_date"), table_name="train")
     op.drop_index(op.f("ix_train_number_run_date"), table_name="train")
     op.drop_table("train")
-    op.drop_table("hop")
     op.drop_table("timetable_feed")
     op.drop_table("station")
     op.drop_table("live_feed")

@@ -1,0 +1,32 @@
+from datetime import date, time
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from peron.dependencies import CurrentTime, ReadSession
+from peron.response_cache import CachedRoute
+from peron.schemas import Identifier
+from peron.timetable import service
+from peron.timetable.schemas import TimetableResponse
+
+TIME_PATTERN = r"^([01]?[0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$"
+
+router = APIRouter(tags=["timetable"], route_class=CachedRoute)
+
+
+@router.get("/timetable")
+async def search_timetable(
+    session: ReadSession,
+    now: CurrentTime,
+    from_id: Annotated[Identifier, Query(alias="from")],
+    to_id: Annotated[Identifier, Query(alias="to")],
+    local_date: Annotated[date, Query(alias="date")],
+    time_text: Annotated[str, Query(alias="time", pattern=TIME_PATTERN)] = "00:00",
+) -> TimetableResponse:
+    """List the direct trains that leave `from` on `date` at or after `time`, in Europe/Zagreb.
+
+    Today's result also holds earlier trains that have not left yet, even yesterday's.
+    """
+    hour, minute, *_ = map(int, time_text.split(":"))
+    search = service.TimetableSearch(from_id, to_id, local_date, time(hour, minute))
+    return await service.search_timetable(session, search, now)

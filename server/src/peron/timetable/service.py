@@ -1,0 +1,187 @@
+"""Timetable search: the direct trains between two stations on one date."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from typing import Any
+
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from peron.clock import get_day_bounds, get_instant, get_local_date
+from peron.errors import ApiError, ErrorCode
+from peron.stations.models import Station
+from peron.stations.service import SameStationError, StationNotFoundError
+from peron.timetable.models import TimetableFeed
+from peron.timetable.schemas import TimetableResponse, Trip
+from peron.trains.freshness import (
+    LIVE_FEED_UPDATED_AT,
+    MAX_DELAY,
+    UNKNOWN_DELAY_GRACE_PERIOD,
+    get_delay_minutes,
+    get_listing_deadline,
+    is_live_feed_fresh,
+    is_live_value_fresh,
+)
+from peron.trains.models import StopTime, Train
+
+MAX_DAYS_AHEAD = 30
+MAX_TRIP_DURATION = timedelta(days=2)
+
+departure = StopTime.__table__.alias("departure")
+arrival = StopTime.__table__.alias("arrival")
+
+# The statements are built once: building one costs more than PostgreSQL needs to run it.
+SEARCH_CONTEXT = select(
+    exists().where(Station.id == bindparam("from_id")).label("has_from_station"),
+    exists().where(Station.id == bindparam("to_id")).label("has_to_station"),
+    select(TimetableFeed.last_service_date).scalar_subquery().label("last_service_date"),
+    LIVE_FEED_UPDATED_AT.scalar_subquery().label("feed_updated_at"),
+)
+DIRECT_TRIPS = (
+    select(
+        Train.trip_id,
+        Train.number,
+        Train.category,
+        Train.run_date,
+        Train.destination_id,
+        Station.name.label("destination_name"),
+        departure.c.sched_dep,
+        arrival.c.sched_arr,
+        departure.c.exp_dep,
+        arrival.c.exp_arr,
+        Train.live_updated_at,
+        (Train.cancelled | departure.c.cancelled | arrival.c.cancelled).label("cancelled"),
+        Train.report_count,
+    )
+    .join_from(departure, arrival, arrival.c.trip_id == departure.c.trip_id)
+    .join(Train, Train.trip_id == departure.c.trip_id)
+    .join(Station, Station.id == Train.destination_id)
+    .where(
+        departure.c.station_id == bindparam("from_id"),
+        departure.c.sched_dep >= bindparam("earliest_sched_dep"),
+        departure.c.sched_dep < bindparam("end"),
+        func.greatest(departure.c.sched_dep, departure.c.exp_dep) >= bindparam("earliest_exp_dep"),
+        departure.c.can_board,
+        arrival.c.station_id == bindparam("to_id"),
+        # The bounds on the arrival let PostgreSQL read both sides by index range.
+        arrival.c.sched_arr >= bindparam("earliest_sched_dep"),
+        arrival.c.sched_arr < bindparam("latest_sched_arr"),
+        arrival.c.can_alight,
+        arrival.c.seq > departure.c.seq,
+        ~Train.withdrawn,
+    )
+    .order_by(departure.c.sched_dep, arrival.c.sched_arr, Train.trip_id)
+)
+FIRST_DEPARTURE = DIRECT_TRIPS.with_only_columns(func.min(departure.c.sched_dep)).order_by(None)
+
+
+class DateOutOfRangeError(ApiError):
+    status_code = 422
+    code = ErrorCode.DATE_OUT_OF_RANGE
+
+
+class TimetableNotPublishedError(ApiError):
+    status_code = 404
+    code = ErrorCode.TIMETABLE_NOT_PUBLISHED
+
+
+@dataclass(frozen=True)
+class TimetableSearch:
+    from_id: str
+    to_id: str
+    local_date: date
+    local_time: time = time.min
+
+    def build_parameters(self, start: datetime, end: datetime) -> dict[str, object]:
+        """Return the parameters of `DIRECT_TRIPS` for scheduled departures in [start, end)."""
+        return {
+            "from_id": self.from_id,
+            "to_id": self.to_id,
+            "earliest_sched_dep": start,
+            "earliest_exp_dep": start,
+            "end": end,
+            "latest_sched_arr": end + MAX_TRIP_DURATION,
+        }
+
+
+def build_trip(row: Mapping[Any, Any], has_live_values: bool) -> Trip:
+    values = dict(row)
+    if not has_live_values:
+        values.update(exp_dep=None, exp_arr=None, live_updated_at=None)
+    return Trip(
+        **values,
+        delay_min=get_delay_minutes(values["sched_dep"], values["exp_dep"]),
+        arrival_delay_min=get_delay_minutes(values["sched_arr"], values["exp_arr"]),
+    )
+
+
+def is_still_due(row: Mapping[Any, Any], start: datetime, now: datetime) -> bool:
+    """Return whether a train scheduled before `start` has not left and can leave after `start`."""
+    is_fresh = is_live_value_fresh(row["live_updated_at"], now)
+    if row["exp_dep"] is None and row["sched_dep"] > now:
+        return False
+    return get_listing_deadline(row["sched_dep"], row["exp_dep"], is_fresh) >= max(start, now)
+
+
+async def find_direct_trips(
+    session: AsyncSession, search: TimetableSearch, now: datetime
+) -> list[Trip]:
+    is_today = search.local_date == get_local_date(now)
+    start = get_instant(search.local_date, search.local_time)
+    _, day_end = get_day_bounds(search.local_date)
+    parameters = search.build_parameters(start, day_end)
+    if is_today:
+        parameters["earliest_sched_dep"] = start - MAX_DELAY
+        parameters["earliest_exp_dep"] = start - UNKNOWN_DELAY_GRACE_PERIOD
+
+    trips: dict[str, Trip] = {}
+    for row in (await session.execute(DIRECT_TRIPS, parameters)).mappings():
+        # A train that calls at a station twice matches twice; its first match is listed.
+        if row["trip_id"] in trips:
+            continue
+        if row["sched_dep"] >= start or is_still_due(row, start, now):
+            has_live_values = is_today and is_live_value_fresh(row["live_updated_at"], now)
+            trips[row["trip_id"]] = build_trip(row, has_live_values)
+    return list(trips.values())
+
+
+async def find_next_date(
+    session: AsyncSession, search: TimetableSearch, last_date: date
+) -> date | None:
+    _, start = get_day_bounds(search.local_date)
+    _, end = get_day_bounds(last_date)
+    first_departure = await session.scalar(FIRST_DEPARTURE, search.build_parameters(start, end))
+    return get_local_date(first_departure) if first_departure else None
+
+
+async def search_timetable(
+    session: AsyncSession, search: TimetableSearch, now: datetime
+) -> TimetableResponse:
+    today = get_local_date(now)
+    last_date = today + timedelta(days=MAX_DAYS_AHEAD)
+    if search.from_id == search.to_id:
+        raise SameStationError(search.from_id)
+    if not today <= search.local_date <= last_date:
+        raise DateOutOfRangeError(
+            f"date={search.local_date} is outside the range {today}..{last_date}"
+        )
+
+    station_ids = {"from_id": search.from_id, "to_id": search.to_id}
+    context = (await session.execute(SEARCH_CONTEXT, station_ids)).one()
+    if not context.has_from_station:
+        raise StationNotFoundError(search.from_id)
+    if not context.has_to_station:
+        raise StationNotFoundError(search.to_id)
+    last_date = min(last_date, context.last_service_date or last_date)
+    if search.local_date > last_date:
+        raise TimetableNotPublishedError(
+            f"date={search.local_date} is after the last service date {last_date}"
+        )
+
+    trips = await find_direct_trips(session, search, now)
+    return TimetableResponse(
+        trips=trips,
+        next_date=None if trips else await find_next_date(session, search, last_date),
+        live_data_available=is_live_feed_fresh(context.feed_updated_at, now),
+    )

@@ -1,0 +1,152 @@
+"""Reads of trains. The worker has already written their status."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from peron.clock import get_day_bounds, get_local_date
+from peron.errors import ApiError, ErrorCode
+from peron.stations.models import Station
+from peron.trains import schemas
+from peron.trains.freshness import get_delay_minutes, is_live_data_available, is_live_value_fresh
+from peron.trains.models import StopTime, Train, TrainState
+
+PAST_DAY_COUNT = 2
+"""A late night train can still be running this many days after its `run_date`."""
+
+Origin = aliased(Station, name="origin")
+Destination = aliased(Station, name="destination")
+NextStation = aliased(Station, name="next_station")
+
+TRAIN_SUMMARIES = (
+    select(
+        *(
+            column
+            for column in Train.__table__.c
+            if column.key in schemas.TrainSummary.model_fields
+        ),
+        Origin.name.label("origin_name"),
+        Destination.name.label("destination_name"),
+        NextStation.name.label("next_station_name"),
+        func.array(
+            select(StopTime.station_id)
+            .where(StopTime.trip_id == Train.trip_id)
+            .order_by(StopTime.seq)
+            .scalar_subquery()
+        ).label("station_ids"),
+    )
+    .join_from(Train, Origin, Origin.id == Train.origin_id)
+    .join(Destination, Destination.id == Train.destination_id)
+    .outerjoin(NextStation, NextStation.id == Train.next_station_id)
+    .order_by(func.length(Train.number), Train.number, Train.trip_id)
+)
+STOPS = (
+    select(StopTime.__table__, Station.name.label("station_name"), Station.lat, Station.lon)
+    .join_from(StopTime, Station, Station.id == StopTime.station_id)
+    .order_by(StopTime.seq)
+)
+
+
+class TrainNotFoundError(ApiError):
+    status_code = 404
+    code = ErrorCode.TRAIN_NOT_FOUND
+
+    def __init__(self, trip_id: str) -> None:
+        super().__init__(f"no train has tripId={trip_id!r}")
+
+
+async def get_train(session: AsyncSession, trip_id: str) -> Train:
+    train = await session.get(Train, trip_id)
+    if train is None:
+        raise TrainNotFoundError(trip_id)
+    return train
+
+
+def build_train_status(train: Train, now: datetime) -> schemas.TrainStatus:
+    status = schemas.TrainStatus.model_validate(train)
+    if not is_live_value_fresh(train.live_updated_at, now):
+        status.delay_min = status.live_updated_at = None
+    return status
+
+
+async def find_train_summaries(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[schemas.TrainSummary]:
+    summaries = []
+    for row in (await session.execute(TRAIN_SUMMARIES.where(*conditions))).mappings():
+        summary = schemas.TrainSummary(**row)
+        if not is_live_value_fresh(row["live_updated_at"], now):
+            summary.delay_min = summary.live_updated_at = summary.next_exp_time = None
+        summaries.append(summary)
+    return summaries
+
+
+def build_recent_train_filter(now: datetime) -> ColumnElement[bool]:
+    today = get_local_date(now)
+    return ~Train.withdrawn & Train.run_date.between(today - timedelta(days=PAST_DAY_COUNT), today)
+
+
+async def list_running_trains(session: AsyncSession, now: datetime) -> list[schemas.TrainSummary]:
+    return await find_train_summaries(
+        session, now, build_recent_train_filter(now), Train.state == TrainState.RUNNING
+    )
+
+
+async def find_todays_runs(
+    session: AsyncSession, numbers: Collection[str], now: datetime
+) -> list[schemas.TrainSummary]:
+    """Return the runs of `numbers` that belong to today or have not finished.
+
+    The first run of each number is the one that a saved number means: the run with the plain
+    `trip_id`, and among those the earliest that has not ended.
+    """
+    today = get_local_date(now)
+    day_start, _ = get_day_bounds(today)
+    runs = await find_train_summaries(
+        session,
+        now,
+        build_recent_train_filter(now),
+        Train.number.in_(numbers),
+        or_(
+            Train.run_date == today,
+            Train.sched_dep >= day_start,
+            Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING]),
+            Train.cancelled & (Train.sched_arr > now),
+        ),
+    )
+
+    def get_rank(run: schemas.TrainSummary) -> tuple[bool, bool, datetime]:
+        is_secondary = run.trip_id != f"{run.run_date}_{run.number}"
+        has_ended = run.state is TrainState.FINISHED or (
+            run.state is TrainState.CANCELLED and run.sched_arr <= now
+        )
+        return is_secondary, has_ended, run.sched_dep
+
+    return sorted(runs, key=get_rank)
+
+
+async def get_train_detail(
+    session: AsyncSession, trip_id: str, now: datetime
+) -> schemas.TrainDetail:
+    summaries = await find_train_summaries(session, now, Train.trip_id == trip_id)
+    if not summaries:
+        raise TrainNotFoundError(trip_id)
+    summary = summaries[0]
+
+    stops = []
+    for row in (await session.execute(STOPS.where(StopTime.trip_id == trip_id))).mappings():
+        delay_min = get_delay_minutes(
+            row["sched_arr"] or row["sched_dep"],
+            row["exp_arr"] if row["sched_arr"] else row["exp_dep"],
+        )
+        stop = schemas.StopTime(**row, delay_min=delay_min)
+        stop.cancelled |= summary.state is TrainState.CANCELLED
+        if summary.live_updated_at is None:
+            stop.exp_arr = stop.exp_dep = stop.delay_min = None
+        stops.append(stop)
+    return schemas.TrainDetail(
+        **dict(summary), stops=stops, live_data_available=await is_live_data_available(session, now)
+    )
