@@ -7,6 +7,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from dev.accounts.seed import seed_users
 from dev.cors import allow_browser_preview
 from dev.database import prepare_database
 from dev.settings import DevSettings, build_api_settings, build_worker_settings
@@ -22,13 +23,15 @@ cli = typer.Typer(help="Run the server against local stand-ins.", add_completion
 
 @cli.command("prepare")
 def prepare(reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
-    """Create and migrate the dev database."""
-    prepare_database(load_settings(DevSettings), reset)
+    """Create and migrate the dev database, and add the test logins."""
+    settings = load_settings(DevSettings)
+    prepare_database(settings, reset)
+    asyncio.run(seed_users(settings.database_url, SystemClock().now()))
 
 
 @cli.command("stand-ins")
 def serve_stand_ins() -> None:
-    """Serve the simulated feeds and the control routes."""
+    """Serve the simulated feeds, SMTP, OpenID Connect and the control routes."""
     settings = load_settings(DevSettings)
     app = create_stand_in_app(settings, SystemClock())
     uvicorn.run(allow_browser_preview(app), port=settings.stand_in_port, log_level="warning")

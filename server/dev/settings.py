@@ -4,10 +4,13 @@ from pydantic import Field, FilePath
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
+from dev.accounts.oauth_credentials import build_apple_settings, build_google_settings
 from peron.settings import ApiSettings, WorkerSettings
 
 API_BASE_PORT = 8000
 STAND_IN_BASE_PORT = 8001
+SMTP_BASE_PORT = 8002
+APP_BASE_PORT = 8081
 
 # Short intervals, so that a change on the dev panel reaches the API within seconds.
 POLL_INTERVAL_SECONDS = 3
@@ -31,6 +34,14 @@ class DevSettings(BaseSettings):
         return STAND_IN_BASE_PORT + self.port_offset
 
     @property
+    def smtp_port(self) -> int:
+        return SMTP_BASE_PORT + self.port_offset
+
+    @property
+    def app_port(self) -> int:
+        return APP_BASE_PORT + self.port_offset
+
+    @property
     def stand_in_url(self) -> str:
         return f"http://127.0.0.1:{self.stand_in_port}"
 
@@ -49,6 +60,14 @@ def build_api_settings(settings: DevSettings) -> ApiSettings:
         database_url=settings.database_url,
         database_pool_size=4,
         response_cache_ttl_seconds=RESPONSE_CACHE_TTL_SECONDS,
+        session_secret="the session secret of the development server",
+        # The end-to-end tests create every user from one address.
+        auth_requests_per_address=100_000,
+        smtp_url=f"smtp://127.0.0.1:{settings.smtp_port}",
+        public_api_url=f"http://localhost:{settings.api_port}",
+        app_redirect_uri=f"http://localhost:{settings.app_port}/oauth",
+        google_oauth=build_google_settings(settings.stand_in_url),
+        apple_oauth=build_apple_settings(settings.stand_in_url),
     )
 
 

@@ -9,11 +9,15 @@ import psycopg
 import pytest
 from sqlalchemy import make_url
 
+from dev.accounts.mail_sink import MailSink
+from peron.auth.sessions import start_session
 from peron.database import Base, create_engine, create_session_factory
 from peron.main import create_app
 from peron.migrations import migrate_database
 from peron.scheduling import JobContext
 from peron.settings import ApiSettings, WorkerSettings
+from peron.users.models import AuthProvider, User
+from tests.accounts import Account
 from tests.builders import parse_time
 from tests.fakes import FakeClock, FakeFeedServer
 
@@ -67,8 +71,19 @@ def clock():
 
 
 @pytest.fixture
-def api_settings(database_url):
-    return ApiSettings(database_url=database_url, response_cache_ttl_seconds=0)
+async def mail_sink():
+    async with MailSink().serve(port=0) as mail_sink:
+        yield mail_sink
+
+
+@pytest.fixture
+def api_settings(database_url, mail_sink):
+    return ApiSettings(
+        database_url=database_url,
+        response_cache_ttl_seconds=0,
+        session_secret="a test secret of at least 32 characters",
+        smtp_url=f"smtp://127.0.0.1:{mail_sink.port}",
+    )
 
 
 @pytest.fixture
@@ -83,6 +98,32 @@ async def client(app):
     transport = httpx.ASGITransport(app)
     async with httpx.AsyncClient(transport=transport, base_url="http://api.test") as client:
         yield client
+
+
+@pytest.fixture
+def create_account(session_factory, api_settings, clock):
+    """Commit a user with a session. Keyword arguments set `User` columns."""
+
+    async def create(**user_columns):
+        default_columns = {
+            "auth_provider": AuthProvider.EMAIL,
+            "email": f"{uuid.uuid4().hex}@example.com",
+            "display_name": "Ana",
+            "created_at": clock.now(),
+        }
+        user = User(**default_columns | user_columns)
+        async with session_factory.begin() as session:
+            session.add(user)
+            await session.flush()
+            token = start_session(session, api_settings, user, clock.now()).token
+        return Account(user, token)
+
+    return create
+
+
+@pytest.fixture
+async def account(create_account):
+    return await create_account()
 
 
 @pytest.fixture

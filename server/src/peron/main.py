@@ -8,22 +8,31 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from peron import health
+from peron.auth.oauth.clients import create_oidc_clients
+from peron.auth.oauth.router import router as oauth_router
+from peron.auth.router import router as auth_router
 from peron.body_limit import BodyLimitMiddleware
 from peron.clock import Clock, SystemClock
 from peron.database import create_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
+from peron.favourites.router import router as favourites_router
 from peron.logs import configure_logging
 from peron.response_cache import GZIP_LEVEL, ResponseCache
 from peron.settings import ApiSettings, load_settings
 from peron.stations.router import router as stations_router
 from peron.timetable.router import router as timetable_router
 from peron.trains.router import router as trains_router
+from peron.users.router import router as users_router
 
 ROUTERS = [
     health.router,
     stations_router,
     timetable_router,
     trains_router,
+    auth_router,
+    oauth_router,
+    users_router,
+    favourites_router,
 ]
 
 
@@ -61,6 +70,7 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     app.state.settings = settings
     app.state.clock = clock
     app.state.response_cache = ResponseCache(clock, settings.response_cache_ttl_seconds)
+    app.state.oidc_clients = create_oidc_clients(settings)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     return app

@@ -1,8 +1,18 @@
 """Settings from the environment. Each command loads only the class that it needs."""
 
-from typing import TypeVar
+from typing import Annotated, Self, TypeVar
 
-from pydantic import Field, ValidationError, field_validator
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from pydantic import (
+    AnyUrl,
+    BaseModel,
+    Field,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 HTTP_URL_PATTERN = r"^https?://\S+$"
@@ -21,9 +31,52 @@ class DatabaseSettings(BaseSettings):
         return database_url
 
 
+class GoogleSettings(BaseModel):
+    issuer: str = Field(default="https://accounts.google.com", pattern=HTTP_URL_PATTERN)
+    client_id: str
+    client_secret: SecretStr
+
+
+class AppleSettings(BaseModel):
+    issuer: str = Field(default="https://appleid.apple.com", pattern=HTTP_URL_PATTERN)
+    client_id: str
+    team_id: str
+    key_id: str
+    private_key: SecretStr
+    """The PEM text of the .p8 file."""
+
+    @field_validator("private_key")
+    @classmethod
+    def validate_private_key(cls, private_key: SecretStr) -> SecretStr:
+        load_pem_private_key(private_key.get_secret_value().encode(), password=None)
+        return private_key
+
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
 class ApiSettings(DatabaseSettings):
+    # GOOGLE_OAUTH_CLIENT_ID sets `google_oauth.client_id`.
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
+
     database_pool_size: int = Field(default=10, ge=1)
     response_cache_ttl_seconds: int = Field(default=5, ge=0)
+
+    session_secret: SecretStr = Field(min_length=32)
+    auth_requests_per_address: int = Field(default=100, ge=1)
+    smtp_url: SmtpUrl = Field(repr=False)
+    mail_from: str | None = Field(default=None, pattern=r"^.+@.+$")
+
+    public_api_url: str = Field(default="", pattern=r"^(https?://\S+)?$")
+    app_redirect_uri: str = Field(default="peron://oauth", pattern=r"^\w+://[^\s?#]+$")
+    google_oauth: GoogleSettings | None = None
+    apple_oauth: AppleSettings | None = None
+
+    @model_validator(mode="after")
+    def validate_public_api_url(self) -> Self:
+        if (self.google_oauth or self.apple_oauth) and not self.public_api_url:
+            raise ValueError("PUBLIC_API_URL is required with OAuth credentials")
+        return self
 
 
 class WorkerSettings(DatabaseSettings):

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import httpx
 import structlog
@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from peron.auth.jobs import delete_expired_auth_rows
 from peron.clock import Clock
 from peron.database import AdvisoryLock, create_engine, create_session_factory
 from peron.scheduling import Job, JobContext
@@ -22,7 +23,9 @@ logger = structlog.get_logger()
 
 
 def list_jobs(settings: WorkerSettings) -> list[Job]:
-    return []
+    return [
+        Job(delete_expired_auth_rows, timedelta(hours=1)),
+    ]
 
 
 def start_scheduler(jobs: Sequence[Job], context: JobContext) -> AsyncIOScheduler:

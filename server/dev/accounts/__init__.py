@@ -1,0 +1,1 @@
+"""Stand-ins for mail and OpenID Connect, and the test logins."""

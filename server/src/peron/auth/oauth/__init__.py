@@ -1,0 +1,1 @@
+"""Google and Apple sign-in by OpenID Connect."""
