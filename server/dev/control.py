@@ -1,18 +1,12 @@
 """The state that the dev panel and the end-to-end tests change, and its routes."""
 
-from enum import StrEnum
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 from pydantic import ConfigDict
 
+from peron.notices.schemas import TrafficStatus
 from peron.schemas import Schema
-
-
-class TrafficStatus(StrEnum):
-    NORMAL = "normal"
-    DISRUPTED = "disrupted"
-    SEVERE = "severe"
 
 
 class ControlState(Schema):

@@ -60,6 +60,7 @@ def build_api_settings(settings: DevSettings) -> ApiSettings:
         database_url=settings.database_url,
         database_pool_size=4,
         response_cache_ttl_seconds=RESPONSE_CACHE_TTL_SECONDS,
+        notice_cache_ttl_seconds=0,
         session_secret="the session secret of the development server",
         # The end-to-end tests create every user from one address.
         auth_requests_per_address=100_000,
@@ -78,4 +79,5 @@ def build_worker_settings(settings: DevSettings) -> WorkerSettings:
         gtfs_realtime_url=f"{settings.stand_in_url}/feeds/trip_updates.pb",
         notices_url=f"{settings.stand_in_url}/feeds/notices",
         live_poll_interval_seconds=POLL_INTERVAL_SECONDS,
+        notices_poll_interval_seconds=POLL_INTERVAL_SECONDS,
     )

@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import NAMESPACE_URL, uuid5
 
-from dev.control import TrafficStatus
 from peron.feeds.notice_dates import MONTH_NAMES
+from peron.notices.schemas import TrafficStatus
 
 
 @dataclass(frozen=True)

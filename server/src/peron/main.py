@@ -17,6 +17,8 @@ from peron.database import create_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
 from peron.favourites.router import router as favourites_router
 from peron.logs import configure_logging
+from peron.notices.matching import NoticeMatcherCache
+from peron.notices.router import router as notices_router
 from peron.response_cache import GZIP_LEVEL, ResponseCache
 from peron.settings import ApiSettings, load_settings
 from peron.stations.router import router as stations_router
@@ -29,6 +31,7 @@ ROUTERS = [
     stations_router,
     timetable_router,
     trains_router,
+    notices_router,
     auth_router,
     oauth_router,
     users_router,
@@ -70,6 +73,7 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     app.state.settings = settings
     app.state.clock = clock
     app.state.response_cache = ResponseCache(clock, settings.response_cache_ttl_seconds)
+    app.state.notice_matcher_cache = NoticeMatcherCache(settings.notice_cache_ttl_seconds)
     app.state.oidc_clients = create_oidc_clients(settings)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)

@@ -61,6 +61,7 @@ class ApiSettings(DatabaseSettings):
 
     database_pool_size: int = Field(default=10, ge=1)
     response_cache_ttl_seconds: int = Field(default=5, ge=0)
+    notice_cache_ttl_seconds: int = Field(default=5, ge=0)
 
     session_secret: SecretStr = Field(min_length=32)
     auth_requests_per_address: int = Field(default=100, ge=1)
@@ -86,6 +87,7 @@ class WorkerSettings(DatabaseSettings):
         default="https://www.hzpp.hr/hr/informacije?type=works", pattern=HTTP_URL_PATTERN
     )
     live_poll_interval_seconds: float = Field(default=30, gt=0)
+    notices_poll_interval_seconds: float = Field(default=300, gt=0)
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

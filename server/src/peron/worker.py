@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from peron.auth.jobs import delete_expired_auth_rows
 from peron.clock import Clock
 from peron.database import AdvisoryLock, create_engine, create_session_factory
+from peron.notices.jobs import poll_notices
 from peron.scheduling import Job, JobContext
 from peron.settings import WorkerSettings
 
@@ -24,6 +25,7 @@ logger = structlog.get_logger()
 
 def list_jobs(settings: WorkerSettings) -> list[Job]:
     return [
+        Job(poll_notices, timedelta(seconds=settings.notices_poll_interval_seconds)),
         Job(delete_expired_auth_rows, timedelta(hours=1)),
     ]
 

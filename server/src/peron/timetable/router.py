@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from peron.dependencies import CurrentTime, ReadSession
+from peron.notices.dependencies import CurrentNoticeMatcher
 from peron.response_cache import CachedRoute
 from peron.schemas import Identifier
 from peron.timetable import service
@@ -18,6 +19,7 @@ router = APIRouter(tags=["timetable"], route_class=CachedRoute)
 async def search_timetable(
     session: ReadSession,
     now: CurrentTime,
+    notice_matcher: CurrentNoticeMatcher,
     from_id: Annotated[Identifier, Query(alias="from")],
     to_id: Annotated[Identifier, Query(alias="to")],
     local_date: Annotated[date, Query(alias="date")],
@@ -29,4 +31,9 @@ async def search_timetable(
     """
     hour, minute, *_ = map(int, time_text.split(":"))
     search = service.TimetableSearch(from_id, to_id, local_date, time(hour, minute))
-    return await service.search_timetable(session, search, now)
+    response = await service.search_timetable(session, search, now)
+    for trip in response.trips:
+        trip.notice_ids = notice_matcher.find_notice_ids(
+            trip.path_station_ids, trip.sched_dep, trip.sched_arr
+        )
+    return response

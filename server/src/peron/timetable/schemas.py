@@ -1,5 +1,7 @@
 from datetime import date
 
+from pydantic import Field
+
 from peron.schemas import LocalDateTime, Schema
 from peron.trains.models import TrainCategory
 
@@ -24,6 +26,10 @@ class Trip(Schema):
     cancelled: bool
     """The train is cancelled, or skips one of the two stations."""
     report_count: int
+    notice_ids: list[str]
+    """The notices that affect the train between the two stations."""
+    path_station_ids: list[str] = Field(exclude=True)
+    """The stations from the from-station to the to-station, for matching notices."""
 
 
 class TimetableResponse(Schema):

@@ -53,6 +53,10 @@ DIRECT_TRIPS = (
         Train.live_updated_at,
         (Train.cancelled | departure.c.cancelled | arrival.c.cancelled).label("cancelled"),
         Train.report_count,
+        # A PostgreSQL slice is one-based and includes both ends.
+        Train.path_station_ids[departure.c.path_index + 1 : arrival.c.path_index + 1].label(
+            "path_station_ids"
+        ),
     )
     .join_from(departure, arrival, arrival.c.trip_id == departure.c.trip_id)
     .join(Train, Train.trip_id == departure.c.trip_id)
@@ -111,6 +115,7 @@ def build_trip(row: Mapping[Any, Any], has_live_values: bool) -> Trip:
         values.update(exp_dep=None, exp_arr=None, live_updated_at=None)
     return Trip(
         **values,
+        notice_ids=[],
         delay_min=get_delay_minutes(values["sched_dep"], values["exp_dep"]),
         arrival_delay_min=get_delay_minutes(values["sched_arr"], values["exp_arr"]),
     )

@@ -1,8 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Query
 
 from peron.dependencies import CurrentTime, ReadSession
+from peron.notices.dependencies import CurrentNoticeMatcher
+from peron.notices.matching import find_train_notice_ids
 from peron.response_cache import CachedRoute
 from peron.schemas import Identifier
 from peron.trains import board, service
@@ -32,8 +34,18 @@ async def list_trains(
 
 
 @router.get("/trains/{tripId}")
-async def get_train(trip_id: TripIdPath, session: ReadSession, now: CurrentTime) -> TrainDetail:
-    return await service.get_train_detail(session, trip_id, now)
+async def get_train(
+    trip_id: TripIdPath,
+    session: ReadSession,
+    now: CurrentTime,
+    notice_matcher: CurrentNoticeMatcher,
+    from_id: Annotated[Identifier | None, Query(alias="from")] = None,
+    to_id: Annotated[Identifier | None, Query(alias="to")] = None,
+) -> TrainDetail:
+    """`from` and `to`, the passenger's stations, narrow `noticeIds` when the train calls there."""
+    detail = await service.get_train_detail(session, trip_id, now)
+    detail.notice_ids = await find_train_notice_ids(session, notice_matcher, detail, from_id, to_id)
+    return detail
 
 
 @router.get("/stations/{id}/board")

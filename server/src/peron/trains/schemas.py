@@ -1,5 +1,7 @@
 from datetime import date
 
+from pydantic import Field
+
 from peron.schemas import LocalDateTime, Schema
 from peron.stations.schemas import Station
 from peron.trains.models import TrainCategory, TrainState
@@ -63,10 +65,13 @@ class StopTime(Schema):
     passed: bool
     cancelled: bool
     """The train skips this stop, or the whole train is cancelled."""
+    path_index: int = Field(exclude=True)
 
 
 class TrainDetail(TrainSummary):
     stops: list[StopTime]
+    notice_ids: list[str]
+    """The notices that affect the train, between `from` and `to` when the request names them."""
     live_data_available: bool
 
 

@@ -148,5 +148,8 @@ async def get_train_detail(
             stop.exp_arr = stop.exp_dep = stop.delay_min = None
         stops.append(stop)
     return schemas.TrainDetail(
-        **dict(summary), stops=stops, live_data_available=await is_live_data_available(session, now)
+        **dict(summary),
+        stops=stops,
+        notice_ids=[],
+        live_data_available=await is_live_data_available(session, now),
     )
