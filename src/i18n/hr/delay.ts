@@ -1,0 +1,16 @@
+export const delay = {
+  onTime: 'Na vrijeme',
+  early: 'ranije',
+  late: '+{{minutes}} min',
+  cancelled: 'Otkazan',
+  unknown: 'nema podataka',
+  possiblyDeparted: 'Možda je otišao',
+  spokenLate_one: 'kasni {{count}} minutu',
+  spokenLate_few: 'kasni {{count}} minute',
+  spokenLate_other: 'kasni {{count}} minuta',
+  spokenEarly_one: '{{count}} minutu ranije',
+  spokenEarly_few: '{{count}} minute ranije',
+  spokenEarly_other: '{{count}} minuta ranije',
+  direction: 'smjer {{station}}',
+  category: { international: 'Međunarodni', fast: 'Brzi', regional: 'Regionalni', suburban: 'Prigradski', bus: 'Autobus' },
+};

@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TimetableStackParams = {
+  TimetableForm: undefined;
+  /** `date` (yyyy-MM-dd) defaults to today, and `time` (HH:mm) to now. */
+  TimetableResult: { fromStationId: string; toStationId: string; date?: string; time?: string };
+};
+
+export type TabParams = {
+  Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  StationPicker: { field: 'from' | 'to' };
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParams {}
+  }
+}

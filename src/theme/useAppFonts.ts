@@ -1,0 +1,13 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font };
+
+/** Returns true once loading has ended. After a failure, text uses the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts(FONTS);
+  return isLoaded || error !== null;
+}
