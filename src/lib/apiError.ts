@@ -1,6 +1,6 @@
 import type { Schema } from './apiTypes';
 
-export type ErrorBody = Schema<'ErrorBody'>;
+export type ErrorBody = Schema<'ErrorResponse'>;
 
 /** The server's error codes, and the failures that the client detects itself. */
 export type ErrorCode = ErrorBody['code'] | 'network' | 'timeout' | 'unknown';

@@ -1,0 +1,32 @@
+import { act } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../dev/fakeApi/createFakeBackend';
+
+/** A phone and the backend that it talks to. It outlives an app restart, as AsyncStorage does. */
+export class FakeDevice {
+  backend = createFakeBackend();
+  /** The props of the open date or time picker. */
+  pickerProps = null;
+  private networkListeners = new Set<(isOnline: boolean) => void>();
+
+  adapters = {
+    fetch: this.backend.api.fetch,
+    networkMonitor: {
+      subscribe: (listener) => {
+        this.networkListeners.add(listener);
+        listener(this.backend.api.isReachable);
+        return () => this.networkListeners.delete(listener);
+      },
+      refresh: () => undefined,
+    },
+    DateTimePicker: (props) => {
+      this.pickerProps = props;
+      return null;
+    },
+  };
+
+  async setOnline(isOnline) {
+    this.backend.api.isReachable = isOnline;
+    await act(async () => this.networkListeners.forEach((listener) => listener(isOnline)));
+  }
+}

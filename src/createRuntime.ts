@@ -1,0 +1,28 @@
+import { type Persistor, persistStore } from 'redux-persist';
+
+import { createApiClient } from './services/api/client';
+import type { Services } from './services/context';
+import type { Adapters } from './services/device/adapters';
+import { createQueryCache } from './services/queryCache';
+import { type AppStore, createStore } from './store';
+
+export interface Runtime {
+  services: Services;
+  store: AppStore;
+  persistor: Persistor;
+}
+
+/** Creates the objects that live as long as the app, and connects them. */
+export function createRuntime(apiUrl: string, adapters: Adapters): Runtime {
+  const store = createStore();
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    fetch: adapters.fetch,
+    onConnectionError: adapters.networkMonitor.refresh,
+  });
+  return {
+    services: { adapters, api, queryCache: createQueryCache() },
+    store,
+    persistor: persistStore(store),
+  };
+}

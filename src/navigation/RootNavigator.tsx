@@ -1,0 +1,26 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { RootStackParams } from '../lib/routeParams';
+import { useTheme } from '../theme';
+import { linking } from './linking';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const { background, surface, border, text, primaryText } = colors;
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, card: surface, border, text, primary: primaryText } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParams } from '../lib/routeParams';
+
+export const linking: LinkingOptions<RootStackParams> = {
+  prefixes: ['peron://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Timetable: {
+            initialRouteName: 'TimetableForm',
+            screens: {
+              TimetableForm: 'timetable',
+              TimetableResult: 'timetable/:fromStationId/:toStationId',
+            },
+          },
+        },
+      },
+      StationPicker: 'station-picker/:field',
+    },
+  },
+};

@@ -1,0 +1,12 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClientOptions } from '../api/client';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { NetworkMonitor } from './networkMonitor';
+
+/** Everything that needs a phone. Each entry point passes its own implementations to `<App>`. */
+export interface Adapters {
+  fetch: ApiClientOptions['fetch'];
+  networkMonitor: NetworkMonitor;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

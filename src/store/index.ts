@@ -1,0 +1,25 @@
+import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
+
+import { preferencesReducer } from './preferencesSlice';
+import { searchReducer } from './searchSlice';
+
+const rootReducer = combineReducers({
+  preferences: preferencesReducer,
+  search: searchReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = EnhancedStore<RootState>;
+
+export function createStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] } }),
+  });
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();
