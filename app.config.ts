@@ -16,10 +16,17 @@ export default function getConfig(): ExpoConfig {
     ios: { bundleIdentifier: APPLICATION_ID },
     android: {
       package: APPLICATION_ID,
-      adaptiveIcon: { foregroundImage: './assets/logo.png', monochromeImage: './assets/logo.png', backgroundColor: NAVY },
+      adaptiveIcon: {
+        foregroundImage: './assets/logo.png',
+        monochromeImage: './assets/logo.png',
+        backgroundColor: NAVY,
+      },
     },
     plugins: [
-      ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: NAVY }],
+      [
+        'expo-splash-screen',
+        { image: './assets/logo.png', imageWidth: 240, backgroundColor: NAVY },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     ],
   };

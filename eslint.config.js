@@ -3,8 +3,17 @@ const { defineConfig } = require('eslint/config');
 
 // A directory of src/ imports only from the directories before it.
 const LAYERS = [
-  'lib', 'theme', 'i18n', 'domain', 'components', 'services', 'store', 'hooks', 'features',
-  'screens', 'navigation',
+  'lib',
+  'theme',
+  'i18n',
+  'domain',
+  'components',
+  'services',
+  'store',
+  'hooks',
+  'features',
+  'screens',
+  'navigation',
 ];
 const TEST_FILES = ['**/__tests__/**', '__integration__/**', 'e2e/**', 'jest.setup.js'];
 
@@ -38,14 +47,23 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        ...['date-fns', 'date-fns/locale', 'date-fns-tz', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
+        ...[
+          'date-fns',
+          'date-fns/locale',
+          'date-fns-tz',
+          '@expo/vector-icons',
+          '@expo-google-fonts/inter',
+        ].map((name) => ({
           name,
           message: 'Import from a subpath: Metro bundles every module of a package index.',
         })),
       ],
     },
   },
-  { files: ['*.config.js', 'dev/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['*.config.js', 'dev/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
   {
     files: ['jest.setup.js'],
     languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },

@@ -2,8 +2,17 @@
 process.env.TZ = 'America/Los_Angeles';
 
 const UNTRANSPILED_PACKAGES = [
-  'react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation',
-  '@gluestack-ui', '@gorhom', '@reduxjs', 'immer', 'react-redux',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gluestack-ui',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
 ];
 
 function createProject(platform) {
@@ -22,4 +31,7 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+};

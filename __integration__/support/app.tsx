@@ -11,7 +11,10 @@ export const START_TIME = '2026-10-27T16:07:00+01:00';
 export let device: FakeDevice;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(START_TIME), doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  jest.useFakeTimers({
+    now: new Date(START_TIME),
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
   jest.mocked(AppState.addEventListener).mockClear();
   device = new FakeDevice();
 });

@@ -6,7 +6,8 @@ type Operation<M extends Method, P extends keyof paths> = NonNullable<paths[P][M
 type JsonOf<T> = T extends { content: { 'application/json': infer Body } } ? Body : never;
 type BodyOf<Op> = Op extends { requestBody?: infer Body } ? JsonOf<Body> : never;
 type ResultOf<Op> = Op extends { responses: infer Responses }
-  ? JsonOf<Responses[keyof Responses & (200 | 201 | 202)]> | (204 extends keyof Responses ? void : never)
+  ? | JsonOf<Responses[keyof Responses & (200 | 201 | 202)]>
+    | (204 extends keyof Responses ? void : never)
   : never;
 
 export interface FakeRequest<Body = unknown> {
@@ -47,7 +48,9 @@ export class FakeApi {
   handle<M extends Method, P extends keyof paths>(
     method: M,
     path: P,
-    handler: (request: FakeRequest<BodyOf<Operation<M, P>>>) => ResultOf<Operation<M, P>> | Promise<ResultOf<Operation<M, P>>>,
+    handler: (
+      request: FakeRequest<BodyOf<Operation<M, P>>>,
+    ) => ResultOf<Operation<M, P>> | Promise<ResultOf<Operation<M, P>>>,
   ): void {
     const pattern = new RegExp(`^${path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
     this.routes.unshift({ method, path, pattern, handler });
@@ -69,14 +72,19 @@ export class FakeApi {
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const { status, code, extras } = error;
-      return Response.json({ code, detail: error.message, ...extras.body }, { status, headers: extras.headers });
+      return Response.json(
+        { code, detail: error.message, ...extras.body },
+        { status, headers: extras.headers },
+      );
     }
   };
 
   private async dispatch(request: Request): Promise<unknown> {
     const { pathname, searchParams } = new URL(request.url);
     const method = request.method.toLowerCase();
-    const route = this.routes.find((candidate) => candidate.method === method && candidate.pattern.test(pathname));
+    const route = this.routes.find(
+      (candidate) => candidate.method === method && candidate.pattern.test(pathname),
+    );
     if (!route) throw new Refusal(404, 'not_found');
 
     const text = await request.text();

@@ -16,14 +16,25 @@ export function ConnectivitySection(): ReactElement {
           icon="airplane-outline"
           title="Offline"
           subtitle="The phone has no connection"
-          trailing={<Switch accessibilityLabel="Offline" value={isOffline} onValueChange={(value) => updateDeviceSettings({ isOffline: value })} />}
+          trailing={
+            <Switch
+              accessibilityLabel="Offline"
+              value={isOffline}
+              onValueChange={(value) => updateDeviceSettings({ isOffline: value })}
+            />
+          }
         />
         <ListItem
           icon="pulse-outline"
           title="Feed outage"
           subtitle="The live feed stops answering"
           trailing={
-            <Switch accessibilityLabel="Feed outage" disabled={!feedSettings} value={feedSettings?.feedOutage} onValueChange={(feedOutage) => updateFeedSettings({ feedOutage })} />
+            <Switch
+              accessibilityLabel="Feed outage"
+              disabled={!feedSettings}
+              value={feedSettings?.feedOutage}
+              onValueChange={(feedOutage) => updateFeedSettings({ feedOutage })}
+            />
           }
         />
       </ListGroup>

@@ -8,7 +8,12 @@ import { useAppFonts } from '../../src/theme/useAppFonts';
 import { ConnectivitySection } from './ConnectivitySection';
 
 const MIN_WORKBENCH_WIDTH = 800;
-const PHONE_STYLE = { width: 390, height: 'min(844px, calc(100vh - 48px))', border: '8px solid #000', borderRadius: 32 };
+const PHONE_STYLE = {
+  width: 390,
+  height: 'min(844px, calc(100vh - 48px))',
+  border: '8px solid #000',
+  borderRadius: 32,
+};
 
 const queryClient = new QueryClient();
 
@@ -35,7 +40,14 @@ export function Workbench(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  workbench: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl, backgroundColor: colors.inputBackground },
+  workbench: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxl,
+    backgroundColor: colors.inputBackground,
+  },
   panel: { maxWidth: 360, maxHeight: '100%' },
   panelContent: { paddingVertical: SPACING.xl },
 }));

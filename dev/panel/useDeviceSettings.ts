@@ -1,6 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { type DeviceSettings, getDeviceSettings, subscribeToDeviceSettings } from '../deviceSettings';
+import {
+  type DeviceSettings,
+  getDeviceSettings,
+  subscribeToDeviceSettings,
+} from '../deviceSettings';
 
 export function useDeviceSettings(): DeviceSettings {
   const [settings, setSettings] = useState(getDeviceSettings);

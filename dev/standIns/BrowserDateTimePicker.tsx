@@ -32,8 +32,14 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
           colorScheme: isDark ? 'dark' : 'light',
         }}
       />
-      <Button label={t('common.done')} isDisabled={!isValid} onPress={() => props.onSelect(value)} />
-      {props.mode === 'time' && <Button variant="secondary" label={props.resetLabel} onPress={props.onReset} />}
+      <Button
+        label={t('common.done')}
+        isDisabled={!isValid}
+        onPress={() => props.onSelect(value)}
+      />
+      {props.mode === 'time' && (
+        <Button variant="secondary" label={props.resetLabel} onPress={props.onReset} />
+      )}
     </Dialog>
   );
 }

@@ -21,7 +21,10 @@ function parseValue({ mode, value }: DateTimePickerProps): Date {
 
 function getDateLimits(props: DateTimePickerProps): { minimumDate?: Date; maximumDate?: Date } {
   if (props.mode !== 'date') return {};
-  return { minimumDate: parseISO(props.minimumDate), maximumDate: parseISO(`${props.maximumDate}T23:59`) };
+  return {
+    minimumDate: parseISO(props.minimumDate),
+    maximumDate: parseISO(`${props.maximumDate}T23:59`),
+  };
 }
 
 function AndroidPicker(props: DateTimePickerProps): null {
@@ -32,7 +35,10 @@ function AndroidPicker(props: DateTimePickerProps): null {
       value: parseValue(props),
       is24Hour: true,
       ...getDateLimits(props),
-      ...(props.mode === 'time' && { neutralButton: { label: props.resetLabel }, onNeutralButtonPress: props.onReset }),
+      ...(props.mode === 'time' && {
+        neutralButton: { label: props.resetLabel },
+        onNeutralButtonPress: props.onReset,
+      }),
       onValueChange: (_event, date) => props.onSelect(format(date, VALUE_FORMATS[mode])),
       onDismiss: props.onCancel,
       onError: props.onCancel,
@@ -65,8 +71,13 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
         style={styles.picker}
       />
-      <Button label={t('common.done')} onPress={() => props.onSelect(format(date, VALUE_FORMATS[props.mode]))} />
-      {props.mode === 'time' && <Button variant="secondary" label={props.resetLabel} onPress={props.onReset} />}
+      <Button
+        label={t('common.done')}
+        onPress={() => props.onSelect(format(date, VALUE_FORMATS[props.mode]))}
+      />
+      {props.mode === 'time' && (
+        <Button variant="secondary" label={props.resetLabel} onPress={props.onReset} />
+      )}
     </Dialog>
   );
 }

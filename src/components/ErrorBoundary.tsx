@@ -9,7 +9,12 @@ function CrashView({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
     <Page>
       <ScrollView contentContainerStyle={[layout.content, styles.centered]}>
-        <EmptyView tone="danger" icon="construct-outline" title={t('common.crashTitle')} message={t('common.crashMessage')}>
+        <EmptyView
+          tone="danger"
+          icon="construct-outline"
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+        >
           <Button label={t('common.retry')} onPress={onRetry} />
         </EmptyView>
       </ScrollView>

@@ -8,7 +8,11 @@ const WORD_SEPARATOR = /[^a-z0-9]+/;
 
 /** Lower-cases `text` and removes its diacritics. The result has the length of the NFC input. */
 function removeDiacritics(text: string): string {
-  return text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/đ/g, 'd');
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/đ/g, 'd');
 }
 
 function splitWords(text: string): string[] {
@@ -18,7 +22,10 @@ function splitWords(text: string): string[] {
 /** Returns the words of a name, with "đ" also as "dj", and its initials ("gk") after the first word. */
 function getNameWords(name: string): string[] {
   const words = splitWords(name);
-  const initials = words.slice(1).map((word) => word.charAt(0)).join('');
+  const initials = words
+    .slice(1)
+    .map((word) => word.charAt(0))
+    .join('');
   return [...new Set([...words, ...splitWords(name.replace(/đ/gi, 'dj')), initials])];
 }
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { RootStackParams } from '../lib/routeParams';
+import { StationPickerScreen } from '../screens/StationPickerScreen';
 import { useTheme } from '../theme';
 import { linking } from './linking';
 import { TabNavigator } from './TabNavigator';
@@ -16,10 +17,21 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       linking={linking}
-      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, card: surface, border, text, primary: primaryText } }}
+      theme={{
+        ...baseTheme,
+        colors: {
+          ...baseTheme.colors,
+          background,
+          card: surface,
+          border,
+          text,
+          primary: primaryText,
+        },
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="StationPicker" component={StationPickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

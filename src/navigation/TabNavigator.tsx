@@ -1,4 +1,7 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,10 +15,20 @@ const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function getTabOptions(title: string, icon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
+function getTabOptions(
+  title: string,
+  icon: IconName,
+  activeIcon: IconName,
+): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ focused }) => <Icon name={focused ? activeIcon : icon} size={24} color={focused ? 'primaryText' : 'secondaryText'} />,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? activeIcon : icon}
+        size={24}
+        color={focused ? 'primaryText' : 'secondaryText'}
+      />
+    ),
   };
 }
 
@@ -33,10 +46,18 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         // Five labels cannot grow within the width of a phone.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...TYPOGRAPHY.caption, fontFamily: FONT_FAMILIES.medium, marginHorizontal: -4 },
+        tabBarLabelStyle: {
+          ...TYPOGRAPHY.caption,
+          fontFamily: FONT_FAMILIES.medium,
+          marginHorizontal: -4,
+        },
       }}
     >
-      <Tab.Screen name="Timetable" component={TimetableNavigator} options={getTabOptions(t('common.tabs.timetable'), 'time-outline', 'time')} />
+      <Tab.Screen
+        name="Timetable"
+        component={TimetableNavigator}
+        options={getTabOptions(t('common.tabs.timetable'), 'time-outline', 'time')}
+      />
     </Tab.Navigator>
   );
 }

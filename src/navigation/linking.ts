@@ -18,7 +18,7 @@ export const linking: LinkingOptions<RootStackParams> = {
           },
         },
       },
-      StationPicker: 'station-picker/:field',
+      StationPicker: 'station-picker/:field(from|to)',
     },
   },
 };

@@ -17,7 +17,9 @@ export function createStore(): AppStore {
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] } }),
+      getDefaultMiddleware({
+        serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] },
+      }),
   });
 }
 

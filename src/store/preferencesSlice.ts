@@ -10,7 +10,10 @@ const preferencesSchema = v.object({
   starredStationIds: v.array(v.string()),
 });
 
-const initialState: v.InferOutput<typeof preferencesSchema> = { language: null, starredStationIds: [] };
+const initialState: v.InferOutput<typeof preferencesSchema> = {
+  language: null,
+  starredStationIds: [],
+};
 
 const preferencesSlice = createSlice({
   name: 'preferences',

@@ -16,13 +16,20 @@ const searchSchema = v.object({
 export type SearchStation = v.InferOutput<typeof stationSchema>;
 export type SearchRoute = v.InferOutput<typeof routeSchema>;
 
-const initialState: v.InferOutput<typeof searchSchema> = { from: null, to: null, recentSearches: [] };
+const initialState: v.InferOutput<typeof searchSchema> = {
+  from: null,
+  to: null,
+  recentSearches: [],
+};
 
 const searchSlice = createSlice({
   name: 'search',
   initialState,
   reducers: {
-    setSearchStation(state, { payload }: PayloadAction<{ field: 'from' | 'to'; station: SearchStation }>) {
+    setSearchStation(
+      state,
+      { payload }: PayloadAction<{ field: 'from' | 'to'; station: SearchStation }>,
+    ) {
       state[payload.field] = { id: payload.station.id, name: payload.station.name };
     },
     swapSearchStations(state) {
@@ -40,5 +47,6 @@ const searchSlice = createSlice({
   },
 });
 
-export const { setSearchStation, swapSearchStations, addRecentSearch, clearRecentSearches } = searchSlice.actions;
+export const { setSearchStation, swapSearchStations, addRecentSearch, clearRecentSearches } =
+  searchSlice.actions;
 export const searchReducer = persistSlice(searchSlice, searchSchema);

@@ -1,6 +1,7 @@
 export const LIGHT_COLORS = {
   headerBackground: '#101C36',
   headerControl: '#1E2C4D',
+  headerCard: '#FFFFFF',
   headerText: '#FFFFFF',
   headerMutedText: '#AEBCDD',
   headerAccent: '#5B86FF',
@@ -34,6 +35,7 @@ export const DARK_COLORS: Colors = {
   ...LIGHT_COLORS,
   headerBackground: '#16223E',
   headerControl: '#233256',
+  headerCard: '#0A1120',
   background: '#0A1120',
   surface: '#141E33',
   inputBackground: '#1F2B45',
@@ -73,9 +75,19 @@ export const FONT_FAMILIES = {
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const TYPOGRAPHY = {
-  display: { fontSize: 30, lineHeight: 36, letterSpacing: -0.7, fontFamily: FONT_FAMILIES.semibold },
+  display: {
+    fontSize: 30,
+    lineHeight: 36,
+    letterSpacing: -0.7,
+    fontFamily: FONT_FAMILIES.semibold,
+  },
   title: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, fontFamily: FONT_FAMILIES.semibold },
-  heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.1, fontFamily: FONT_FAMILIES.semibold },
+  heading: {
+    fontSize: 18,
+    lineHeight: 24,
+    letterSpacing: -0.1,
+    fontFamily: FONT_FAMILIES.semibold,
+  },
   body: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 14, lineHeight: 19, fontFamily: FONT_FAMILIES.regular },
   badge: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.semibold },
@@ -84,7 +96,16 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const SPACING = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const RADIUS = { badge: 7, tile: 10, control: 12, card: 14, sheet: 24, pill: 999 } as const;
 

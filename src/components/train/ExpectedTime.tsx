@@ -18,7 +18,14 @@ interface ExpectedTimeProps {
 }
 
 /** A time of day. When it differs from the schedule, both values show. */
-export function ExpectedTime({ scheduledAt, displayedAt, delay, variant = 'title', scheduledPosition = 'after', isMuted }: ExpectedTimeProps): ReactElement {
+export function ExpectedTime({
+  scheduledAt,
+  displayedAt,
+  delay,
+  variant = 'title',
+  scheduledPosition = 'after',
+  isMuted,
+}: ExpectedTimeProps): ReactElement {
   const displayedTime = formatTime(displayedAt);
   const scheduledTime = displayedAt === scheduledAt ? displayedTime : formatTime(scheduledAt);
   const isChanged = displayedTime !== scheduledTime;
@@ -27,11 +34,21 @@ export function ExpectedTime({ scheduledAt, displayedAt, delay, variant = 'title
 
   return (
     <View style={styles[scheduledPosition]}>
-      <Text variant={variant} weight="semibold" isNumeric color={isCancelled || isMuted ? 'secondaryText' : activeColor} style={isCancelled && styles.struckOut}>
+      <Text
+        variant={variant}
+        weight="semibold"
+        isNumeric
+        color={isCancelled || isMuted ? 'secondaryText' : activeColor}
+        style={isCancelled && styles.struckOut}
+      >
         {displayedTime}
       </Text>
       {isChanged && (
-        <Text variant={scheduledPosition === 'below' ? 'caption' : 'label'} color="secondaryText" style={styles.struckOut}>
+        <Text
+          variant={scheduledPosition === 'below' ? 'caption' : 'label'}
+          color="secondaryText"
+          style={styles.struckOut}
+        >
           {scheduledTime}
         </Text>
       )}

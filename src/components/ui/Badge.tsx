@@ -28,7 +28,14 @@ export function Badge({ label, tone, icon, hasDot, isLarge }: BadgeProps): React
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.pill },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
   large: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
 });

@@ -16,7 +16,12 @@ export function Banner({ message, icon, tone }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} color={foreground} />
       <Text variant="label" weight="medium" color={foreground} style={styles.message}>
         {message}
@@ -26,6 +31,13 @@ export function Banner({ message, icon, tone }: BannerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, paddingVertical: SPACING.md, borderRadius: RADIUS.control },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
   message: { flex: 1 },
 });

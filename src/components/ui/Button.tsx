@@ -22,7 +22,15 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isLoading = false, isDisabled = false, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   return (

@@ -17,7 +17,15 @@ interface ConfirmDialogProps {
 }
 
 /** Asks before a destructive action. */
-export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel, isLoading, error }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isLoading,
+  error,
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Dialog title={title} onClose={onCancel}>

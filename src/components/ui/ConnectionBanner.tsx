@@ -10,7 +10,10 @@ export interface ConnectionBannerProps {
   updatedLabel?: string;
 }
 
-export function ConnectionBanner({ state, updatedLabel: time }: ConnectionBannerProps): ReactElement | null {
+export function ConnectionBanner({
+  state,
+  updatedLabel: time,
+}: ConnectionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   switch (state) {
     case 'connected':
@@ -20,8 +23,16 @@ export function ConnectionBanner({ state, updatedLabel: time }: ConnectionBanner
       return <Banner tone="warning" icon="cloud-offline-outline" message={message} />;
     }
     case 'refreshFailed':
-      return time ? <Banner tone="warning" icon="alert-circle-outline" message={t('common.refreshFailed', { time })} /> : null;
+      return time ? (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message={t('common.refreshFailed', { time })}
+        />
+      ) : null;
     case 'liveDataUnavailable':
-      return <Banner tone="neutral" icon="pulse-outline" message={t('common.liveDataUnavailable')} />;
+      return (
+        <Banner tone="neutral" icon="pulse-outline" message={t('common.liveDataUnavailable')} />
+      );
   }
 }

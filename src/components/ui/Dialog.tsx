@@ -18,9 +18,24 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <Pressable role="button" accessibilityLabel={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
+        <Pressable
+          role="button"
+          accessibilityLabel={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.sheet}>
           <ScrollView
             bounces={false}
@@ -40,6 +55,11 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xl },
 }));

@@ -14,7 +14,13 @@ interface EmptyViewProps {
   children?: ReactNode;
 }
 
-export function EmptyView({ icon, title, message, tone = 'primary', children }: EmptyViewProps): ReactElement {
+export function EmptyView({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  children,
+}: EmptyViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -37,8 +43,21 @@ export function EmptyView({ icon, title, message, tone = 'primary', children }: 
 
 const useStyles = createThemedStyles((colors) => ({
   view: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xxl },
-  ring: { marginBottom: SPACING.md, padding: SPACING.xl, borderRadius: RADIUS.pill, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border },
-  circle: { width: 120, height: 120, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    marginBottom: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+  circle: {
+    width: 120,
+    height: 120,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   message: { maxWidth: 320 },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
 }));

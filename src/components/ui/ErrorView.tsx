@@ -17,13 +17,23 @@ export function ErrorView({ state, onRetry }: ErrorViewProps): ReactElement {
   const retryButton = <Button label={t('common.retry')} onPress={onRetry} />;
   if (state.kind === 'offline') {
     return (
-      <EmptyView tone="warning" icon="cloud-offline-outline" title={t('common.offlineTitle')} message={t('common.offlineMessage')}>
+      <EmptyView
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      >
         {retryButton}
       </EmptyView>
     );
   }
   return (
-    <EmptyView tone="danger" icon="alert-circle-outline" title={t('common.errorTitle')} message={getErrorMessage(state.error, t)}>
+    <EmptyView
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('common.errorTitle')}
+      message={getErrorMessage(state.error, t)}
+    >
       {retryButton}
     </EmptyView>
   );

@@ -14,7 +14,13 @@ interface HeaderButtonProps {
 }
 
 /** A pill-shaped button for the navy header. */
-export function HeaderButton({ label, onPress, icon, iconColor = 'headerText', accessibilityLabel = label }: HeaderButtonProps): ReactElement {
+export function HeaderButton({
+  label,
+  onPress,
+  icon,
+  iconColor = 'headerText',
+  accessibilityLabel = label,
+}: HeaderButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button}>

@@ -21,7 +21,14 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, accessibilityLabel, onPress, variant = 'neutral', iconColor, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  variant = 'neutral',
+  iconColor,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   return (
@@ -37,5 +44,11 @@ export function IconButton({ icon, accessibilityLabel, onPress, variant = 'neutr
 }
 
 const styles = StyleSheet.create({
-  button: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -19,5 +19,11 @@ export function IconTile({ icon, tone = 'primary' }: IconTileProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  tile: { width: SIZES.tile, height: SIZES.tile, borderRadius: RADIUS.tile, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: SIZES.tile,
+    height: SIZES.tile,
+    borderRadius: RADIUS.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

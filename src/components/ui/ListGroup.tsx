@@ -35,8 +35,18 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  row: {
+    paddingHorizontal: SPACING.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -21,7 +21,16 @@ interface ListItemProps {
 }
 
 /** A row of a `ListGroup`. */
-export function ListItem({ icon, title, titleContent, subtitle, tone, onPress, hasChevron, trailing }: ListItemProps): ReactElement {
+export function ListItem({
+  icon,
+  title,
+  titleContent,
+  subtitle,
+  tone,
+  onPress,
+  hasChevron,
+  trailing,
+}: ListItemProps): ReactElement {
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -39,7 +48,11 @@ export function ListItem({ icon, title, titleContent, subtitle, tone, onPress, h
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.content}>
+        <Touchable
+          accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (
@@ -52,6 +65,12 @@ export function ListItem({ icon, title, titleContent, subtitle, tone, onPress, h
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   texts: { flex: 1 },
 });

@@ -14,9 +14,17 @@ const PULSE_ANIMATION = {
 } as const;
 
 /** A grey bar in the position of a line of text. */
-export function PlaceholderBar({ width, height = 16 }: { width: DimensionValue; height?: number }): ReactElement {
+export function PlaceholderBar({
+  width,
+  height = 16,
+}: {
+  width: DimensionValue;
+  height?: number;
+}): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: RADIUS.badge, backgroundColor: colors.border }} />;
+  return (
+    <View style={{ width, height, borderRadius: RADIUS.badge, backgroundColor: colors.border }} />
+  );
 }
 
 interface LoadingPlaceholderProps {
@@ -25,11 +33,19 @@ interface LoadingPlaceholderProps {
   children?: ReactNode;
 }
 
-export function LoadingPlaceholder({ cardCount = 4, children }: LoadingPlaceholderProps): ReactElement {
+export function LoadingPlaceholder({
+  cardCount = 4,
+  children,
+}: LoadingPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View accessible role="progressbar" accessibilityLabel={t('common.loading')} style={[styles.list, !isMotionReduced && PULSE_ANIMATION]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      accessibilityLabel={t('common.loading')}
+      style={[styles.list, !isMotionReduced && PULSE_ANIMATION]}
+    >
       {Array.from({ length: cardCount }, (_, index) => (
         <Surface key={index} style={styles.card}>
           {children ?? (

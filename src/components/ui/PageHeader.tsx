@@ -20,7 +20,13 @@ interface PageHeaderProps {
   children?: ReactNode;
 }
 
-export function PageHeader({ variant = 'plain', title, onBack, actions, children }: PageHeaderProps): ReactElement {
+export function PageHeader({
+  variant = 'plain',
+  title,
+  onBack,
+  actions,
+  children,
+}: PageHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,11 +38,20 @@ export function PageHeader({ variant = 'plain', title, onBack, actions, children
       {isFocused && <StatusBar style={isHero ? 'light' : 'auto'} />}
       <View style={styles.titleRow}>
         {onBack && (
-          <IconButton icon="chevron-back" variant={isHero ? 'header' : 'neutral'} accessibilityLabel={t('common.back')} onPress={onBack} />
+          <IconButton
+            icon="chevron-back"
+            variant={isHero ? 'header' : 'neutral'}
+            accessibilityLabel={t('common.back')}
+            onPress={onBack}
+          />
         )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant={onBack ? 'title' : 'display'} color={isHero ? 'headerText' : 'text'}>
+            <Text
+              role="heading"
+              variant={onBack ? 'title' : 'display'}
+              color={isHero ? 'headerText' : 'text'}
+            >
               {title}
             </Text>
           ) : (
@@ -58,6 +73,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.headerBackground,
   },
-  titleRow: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleRow: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   title: { flex: 1 },
 }));

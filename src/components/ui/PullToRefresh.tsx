@@ -6,5 +6,12 @@ import { useTheme } from '../../theme';
 /** A themed `refreshControl`. On Android the scroll view passes its content in as `children`. */
 export function PullToRefresh(props: RefreshControlProps): ReactElement {
   const { colors } = useTheme();
-  return <RefreshControl {...props} tintColor={colors.secondaryText} colors={[colors.primaryText]} progressBackgroundColor={colors.surface} />;
+  return (
+    <RefreshControl
+      {...props}
+      tintColor={colors.secondaryText}
+      colors={[colors.primaryText]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
 }

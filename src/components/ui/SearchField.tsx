@@ -26,7 +26,12 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       enterKeyHint="search"
       trailing={
         props.value !== '' && (
-          <IconButton variant="plain" icon="close-circle" accessibilityLabel={t('common.clear')} onPress={() => props.onChangeText('')} />
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            accessibilityLabel={t('common.clear')}
+            onPress={() => props.onChangeText('')}
+          />
         )
       }
     />

@@ -22,6 +22,12 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZES.touchTarget, marginTop: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    minHeight: SIZES.touchTarget,
+    marginTop: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   title: { flex: 1 },
 });

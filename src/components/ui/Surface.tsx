@@ -14,7 +14,12 @@ interface SurfaceProps {
 }
 
 /** A bordered card. */
-export function Surface({ children, accessibilityLabel, onPress, style }: SurfaceProps): ReactElement {
+export function Surface({
+  children,
+  accessibilityLabel,
+  onPress,
+  style,
+}: SurfaceProps): ReactElement {
   const cardStyle = [useStyles().card, style];
   if (accessibilityLabel === undefined) return <View style={cardStyle}>{children}</View>;
   if (onPress) {
@@ -32,5 +37,11 @@ export function Surface({ children, accessibilityLabel, onPress, style }: Surfac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { padding: SPACING.lg, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  card: {
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY, useTheme } from '../../theme';
+import {
+  type ColorName,
+  FONT_FAMILIES,
+  type FontWeight,
+  type TextVariant,
+  TYPOGRAPHY,
+  useTheme,
+} from '../../theme';
+
+const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,10 +21,20 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', weight, color = 'text', isNumeric, isCentered, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  isNumeric,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
+      // Display text is large already, and at 200% it would fill a fixed header.
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...props}
       style={[
         TYPOGRAPHY[variant],

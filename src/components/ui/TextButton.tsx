@@ -14,9 +14,20 @@ interface TextButtonProps {
   isDisabled?: boolean;
 }
 
-export function TextButton({ label, onPress, icon, color = 'primaryText', isDisabled }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'primaryText',
+  isDisabled,
+}: TextButtonProps): ReactElement {
   return (
-    <Touchable accessibilityLabel={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+    <Touchable
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" weight="semibold" color={color} style={styles.label}>
         {label}

@@ -7,6 +7,7 @@ export * from './Dialog';
 export * from './EmptyView';
 export * from './ErrorView';
 export * from './HeaderButton';
+export * from './HeroScrollView';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

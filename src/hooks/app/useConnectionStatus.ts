@@ -1,5 +1,9 @@
 import { formatDateTime } from '../../domain/dateLabels';
-import { type ConnectionState, getConnectionState, type QuerySnapshot } from '../../domain/viewState';
+import {
+  type ConnectionState,
+  getConnectionState,
+  type QuerySnapshot,
+} from '../../domain/viewState';
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
 
@@ -9,7 +13,10 @@ export interface ConnectionStatus {
 }
 
 /** Returns the props of a `ConnectionBanner` for the query that a screen shows. */
-export function useConnectionStatus(query: QuerySnapshot<unknown>, isLiveDataAvailable = true): ConnectionStatus {
+export function useConnectionStatus(
+  query: QuerySnapshot<unknown>,
+  isLiveDataAvailable = true,
+): ConnectionStatus {
   const isOnline = useIsOnline();
   const now = useNow();
   return {

@@ -8,7 +8,10 @@ export function useNow(): number {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setTimeout(() => setNow(Date.now()), TICK_INTERVAL_MS - (Date.now() % TICK_INTERVAL_MS));
+    const timer = setTimeout(
+      () => setNow(Date.now()),
+      TICK_INTERVAL_MS - (Date.now() % TICK_INTERVAL_MS),
+    );
     return () => clearTimeout(timer);
   }, [now]);
 

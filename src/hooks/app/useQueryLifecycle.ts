@@ -10,10 +10,15 @@ const CLEANUP_DELAY_MS = 5000;
 export function useQueryLifecycle(): void {
   const { adapters, queryCache } = useServices();
 
-  useEffect(() => adapters.networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [adapters]);
+  useEffect(
+    () => adapters.networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [adapters],
+  );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   }, []);
 

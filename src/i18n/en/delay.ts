@@ -10,5 +10,11 @@ export const delay = {
   spokenEarly_one: '{{count}} minute early',
   spokenEarly_other: '{{count}} minutes early',
   direction: 'to {{station}}',
-  category: { international: 'International', fast: 'Fast', regional: 'Regional', suburban: 'Suburban', bus: 'Bus' },
+  category: {
+    international: 'International',
+    fast: 'Fast',
+    regional: 'Regional',
+    suburban: 'Suburban',
+    bus: 'Bus',
+  },
 };

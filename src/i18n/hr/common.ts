@@ -27,5 +27,11 @@ export const common = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   countdown: 'za {{duration}}',
   countdownNow: 'sada',
-  tabs: { now: 'Sada', timetable: 'Vozni red', trains: 'Vlakovi', map: 'Karta', stations: 'Kolodvori' },
+  tabs: {
+    now: 'Sada',
+    timetable: 'Vozni red',
+    trains: 'Vlakovi',
+    map: 'Karta',
+    stations: 'Kolodvori',
+  },
 };

@@ -12,5 +12,11 @@ export const delay = {
   spokenEarly_few: '{{count}} minute ranije',
   spokenEarly_other: '{{count}} minuta ranije',
   direction: 'smjer {{station}}',
-  category: { international: 'Međunarodni', fast: 'Brzi', regional: 'Regionalni', suburban: 'Prigradski', bus: 'Autobus' },
+  category: {
+    international: 'Međunarodni',
+    fast: 'Brzi',
+    regional: 'Regionalni',
+    suburban: 'Prigradski',
+    bus: 'Autobus',
+  },
 };

@@ -15,4 +15,21 @@ import { stations } from './stations';
 import { timetable } from './timetable';
 import { trains } from './trains';
 
-export const hr = { alerts, auth, common, delay, errors, favourites, map, moderation, notices, now, profile, reports, rides, stations, timetable, trains };
+export const hr = {
+  alerts,
+  auth,
+  common,
+  delay,
+  errors,
+  favourites,
+  map,
+  moderation,
+  notices,
+  now,
+  profile,
+  reports,
+  rides,
+  stations,
+  timetable,
+  trains,
+};

@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DelayBadge } from '../../components/train/DelayBadge';
+import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
+import { LoadingPlaceholder, PlaceholderBar, Surface, Text } from '../../components/ui';
+import { formatCountdown } from '../../domain/dateLabels';
+import type { TripStatus } from '../../domain/trips';
+import { createThemedStyles, SPACING } from '../../theme';
+import { formatSpokenTrip } from './formatSpokenTrip';
+import { TripTimes } from './TripTimes';
+
+interface TripCardProps extends TripStatus {
+  /** Live delays exist only for today; other days show no delay badge. */
+  isToday: boolean;
+  /** Set on the next train only. */
+  minutesToDeparture: number | null;
+}
+
+function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { trip, phase, departureDelay } = status;
+  const isCancelled = departureDelay === 'cancelled';
+  const isNext = minutesToDeparture !== null;
+  const isUnknownPastDelay = phase === 'departed' && departureDelay === 'unknown';
+  const hasDelay = isCancelled || (isToday && !isUnknownPastDelay);
+
+  function getTimingLabel(): string | null {
+    if (isNext) return formatCountdown(minutesToDeparture);
+    if (phase === 'possiblyDeparted') return t('delay.possiblyDeparted');
+    return phase === 'departed' && !isCancelled ? t('timetable.departed') : null;
+  }
+  const timingLabel = getTimingLabel();
+
+  return (
+    <Surface
+      accessibilityLabel={formatSpokenTrip(status, hasDelay, [timingLabel], t)}
+      style={[styles.card, isNext && styles.nextCard]}
+    >
+      <TripTimes status={status} />
+      <View style={styles.details}>
+        <TrainNumberBadge number={trip.number} category={trip.category} />
+        <Text variant="label" color="secondaryText" style={styles.direction}>
+          {timingLabel !== null && (
+            <>
+              <Text
+                variant="label"
+                weight="semibold"
+                color={isNext ? 'primaryText' : 'secondaryText'}
+              >
+                {timingLabel}
+              </Text>
+              {' · '}
+            </>
+          )}
+          {t('delay.direction', { station: trip.destinationName })}
+        </Text>
+        {hasDelay && <DelayBadge delay={departureDelay} />}
+      </View>
+    </Surface>
+  );
+}
+
+export const TripCard = memo(TripCardView);
+
+export function TripCardPlaceholder({ cardCount }: { cardCount: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <LoadingPlaceholder cardCount={cardCount}>
+      <View style={styles.placeholderRow}>
+        <PlaceholderBar width={64} height={22} />
+        <PlaceholderBar width={64} height={22} />
+      </View>
+      <View style={styles.placeholderRow}>
+        <PlaceholderBar width="45%" />
+        <PlaceholderBar width="25%" />
+      </View>
+    </LoadingPlaceholder>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md, marginBottom: SPACING.sm },
+  nextCard: { borderColor: colors.primaryText },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  placeholderRow: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

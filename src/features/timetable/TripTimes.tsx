@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ExpectedTime } from '../../components/train/ExpectedTime';
+import { Text } from '../../components/ui';
+import { formatDuration } from '../../domain/dateLabels';
+import { getArrivalDayOffset, getDurationMinutes, type TripStatus } from '../../domain/trips';
+import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
+
+/** The departure and the arrival, joined by a line that carries the duration. */
+export function TripTimes({ status }: { status: TripStatus }): ReactElement {
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  const { trip, phase } = status;
+  const dayOffset = getArrivalDayOffset(status);
+  return (
+    <View style={styles.row}>
+      <ExpectedTime
+        scheduledAt={trip.schedDep}
+        displayedAt={status.departureAt}
+        delay={status.departureDelay}
+        scheduledPosition={isCompact ? 'below' : 'after'}
+        isMuted={phase === 'departed'}
+      />
+      <View style={styles.connector}>
+        <View style={styles.line} />
+        <Text variant="caption" color="secondaryText" isCentered style={styles.duration}>
+          {formatDuration(getDurationMinutes(status))}
+        </Text>
+        <View style={styles.line} />
+      </View>
+      <View style={styles.arrival}>
+        <ExpectedTime
+          scheduledAt={trip.schedArr}
+          displayedAt={status.arrivalAt}
+          delay={status.arrivalDelay}
+          scheduledPosition={isCompact ? 'below' : 'before'}
+          isMuted={phase === 'departed'}
+        />
+        {dayOffset > 0 && (
+          <Text variant="caption" weight="semibold" color="secondaryText">
+            +{dayOffset}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  connector: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flex: 1, height: 2, borderRadius: 1, backgroundColor: colors.border },
+  duration: { flexShrink: 1 },
+  arrival: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xxs },
+}));
