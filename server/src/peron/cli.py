@@ -3,14 +3,17 @@
 import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Annotated
 
 import typer
 from sqlalchemy.exc import OperationalError
 
 from peron.clock import SystemClock
+from peron.feeds.errors import FeedError
 from peron.logs import configure_logging
 from peron.migrations import migrate_database
 from peron.settings import DatabaseSettings, WorkerSettings, load_settings
+from peron.timetable.commands import import_timetable_source
 from peron.worker import run_worker
 
 app = typer.Typer(help="Operate the Peron server.", no_args_is_help=True, add_completion=False)
@@ -30,6 +33,17 @@ def run_migrations() -> None:
     with exit_on_database_outage():
         migrate_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database schema is current.")
+
+
+@app.command("import-timetable")
+def import_timetable(source: Annotated[str, typer.Argument(metavar="PATH_OR_URL")]) -> None:
+    """Import a GTFS zip. A rejected feed leaves the previous timetable in place."""
+    database_url = load_settings(DatabaseSettings).database_url
+    try:
+        with exit_on_database_outage():
+            asyncio.run(import_timetable_source(source, database_url, SystemClock()))
+    except FeedError as error:
+        raise SystemExit(f"The feed was rejected: {error}") from None
 
 
 @app.command("worker")

@@ -17,6 +17,8 @@ from peron.database import AdvisoryLock, create_engine, create_session_factory
 from peron.notices.jobs import poll_notices
 from peron.scheduling import Job, JobContext
 from peron.settings import WorkerSettings
+from peron.timetable.jobs import extend_date_window, refresh_timetable_with_retries
+from peron.trains.jobs import poll_live_feed
 
 LOCK_CHECK_INTERVAL_SECONDS = 2.0
 
@@ -26,6 +28,9 @@ logger = structlog.get_logger()
 def list_jobs(settings: WorkerSettings) -> list[Job]:
     return [
         Job(poll_notices, timedelta(seconds=settings.notices_poll_interval_seconds)),
+        Job(refresh_timetable_with_retries, timedelta(hours=6)),
+        Job(extend_date_window, timedelta(hours=1)),
+        Job(poll_live_feed, timedelta(seconds=settings.live_poll_interval_seconds)),
         Job(delete_expired_auth_rows, timedelta(hours=1)),
     ]
 

@@ -10,6 +10,7 @@ from peron.feeds.errors import FeedError
 
 MAX_DOWNLOAD_BYTES = 100 * 1024 * 1024
 DEFAULT_TIMEOUT_SECONDS = 20.0
+GTFS_TIMEOUT_SECONDS = 300.0
 USER_AGENT = f"Peron/{version('peron')}"
 
 

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
+from typing import NamedTuple
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, false, true
 from sqlalchemy.orm import Mapped, mapped_column
@@ -21,6 +22,11 @@ class TrainState(StrEnum):
     RUNNING = auto()
     FINISHED = auto()
     CANCELLED = auto()
+
+
+class CallTimes(NamedTuple):
+    arrival: datetime
+    departure: datetime
 
 
 class Train(Base):
@@ -102,6 +108,12 @@ class StopTime(Base):
     passed: Mapped[bool] = mapped_column(server_default=false())
     cancelled: Mapped[bool] = mapped_column(server_default=false())
     """The train skips this stop. A cancellation of the whole train is `Train.cancelled`."""
+
+    @property
+    def scheduled_times(self) -> CallTimes:
+        """Both scheduled times; at the origin and the destination they are equal."""
+        times = [instant for instant in (self.sched_arr, self.sched_dep) if instant]
+        return CallTimes(times[0], times[-1])
 
 
 class LiveFeed(Base):

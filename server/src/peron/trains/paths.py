@@ -10,6 +10,12 @@ from collections.abc import Iterable, Sequence
 from itertools import pairwise
 from typing import NamedTuple
 
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from peron.trains.models import StopTime
+
 EARTH_RADIUS_METERS = 6_371_000
 
 StopPattern = tuple[str, ...]
@@ -66,3 +72,13 @@ class PathFinder:
             path.station_ids.extend([*self.find_stations_between(from_id, to_id), to_id])
             path.stop_indexes.append(len(path.station_ids) - 1)
         return path
+
+
+async def load_path_finder(session: AsyncSession) -> PathFinder:
+    """Return a `PathFinder` over the stop patterns of the imported trains."""
+    patterns = await session.scalars(
+        select(func.array_agg(aggregate_order_by(StopTime.station_id, StopTime.seq)))
+        .group_by(StopTime.trip_id)
+        .distinct()
+    )
+    return PathFinder(map(tuple, patterns))

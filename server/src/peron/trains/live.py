@@ -1,0 +1,121 @@
+"""The live step: applies trip updates and advances every active train."""
+
+from collections import Counter, defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import ARRAY, Text, any_, literal, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from peron.database import AdvisoryLock, acquire_transaction_lock
+from peron.feeds.gtfs_realtime import DropReason, LiveMessage, TripUpdate, UnusableUpdateError
+from peron.stations.models import Station
+from peron.trains.delays import apply_trip_update
+from peron.trains.models import StopTime, Train, TrainState
+from peron.trains.paths import Coordinates
+from peron.trains.progress import update_progress
+
+EARLY_DEPARTURE_MARGIN = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class LiveStepResult:
+    changed_trains: list[Train]
+    """The trains whose state, delay, next stop or position changed. Timestamps do not count."""
+    drop_counts: Counter[DropReason]
+
+
+def get_status_key(train: Train) -> tuple[object, ...]:
+    return train.state, train.delay_min, train.next_station_id, train.lat, train.lon
+
+
+def find_updated_run(update: TripUpdate, runs: Sequence[Train], now: datetime) -> Train:
+    """Return the run of `update.start_date` or, without one, the run nearest to `now`."""
+    candidates = [run for run in runs if update.start_date in (None, run.run_date)]
+    if not candidates:
+        raise UnusableUpdateError(DropReason.UNKNOWN_TRIP)
+    return min(candidates, key=lambda run: max(run.sched_dep - now, now - run.sched_arr))
+
+
+async def match_trip_updates(
+    session: AsyncSession, message: LiveMessage, drop_counts: Counter[DropReason], now: datetime
+) -> dict[Train, TripUpdate]:
+    feed_trip_ids = literal([update.feed_trip_id for update in message.trip_updates], ARRAY(Text))
+    runs_by_feed_trip_id = defaultdict(list)
+    query = select(Train).where(Train.feed_trip_id == any_(feed_trip_ids), ~Train.withdrawn)
+    for train in await session.scalars(query):
+        runs_by_feed_trip_id[train.feed_trip_id].append(train)
+
+    updates = {}
+    for update in message.trip_updates:
+        try:
+            updates[find_updated_run(update, runs_by_feed_trip_id[update.feed_trip_id], now)] = (
+                update
+            )
+        except UnusableUpdateError as error:
+            drop_counts[error.reason] += 1
+    return updates
+
+
+async def list_active_trains(session: AsyncSession, now: datetime) -> Sequence[Train]:
+    """Return the trains whose status can change without a trip update."""
+    query = select(Train).where(
+        Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING]),
+        or_(Train.sched_dep <= now + EARLY_DEPARTURE_MARGIN, Train.live_updated_at.is_not(None)),
+    )
+    return (await session.scalars(query)).all()
+
+
+async def load_stop_times(
+    session: AsyncSession, trains: Collection[Train]
+) -> dict[str, list[StopTime]]:
+    trip_ids = literal([train.trip_id for train in trains], ARRAY(Text))
+    query = select(StopTime).where(StopTime.trip_id == any_(trip_ids)).order_by(StopTime.seq)
+    stop_times = defaultdict(list)
+    for stop_time in await session.scalars(query):
+        stop_times[stop_time.trip_id].append(stop_time)
+    return stop_times
+
+
+async def load_station_coordinates(session: AsyncSession) -> dict[str, Coordinates]:
+    rows = await session.execute(select(Station.id, Station.lat, Station.lon))
+    return {station_id: Coordinates(lat, lon) for station_id, lat, lon in rows}
+
+
+def set_live_values(
+    train: Train, stop_times: Sequence[StopTime], update: TripUpdate, updated_at: datetime
+) -> None:
+    train.cancelled = update.is_cancelled
+    train.live_updated_at = updated_at
+    has_expected_times = any(stop.exp_arr or stop.exp_dep for stop in stop_times)
+    measured_at = min(update.measured_at or updated_at, updated_at)
+    train.position_at = measured_at if has_expected_times else None
+
+
+async def run_live_step(
+    session: AsyncSession, message: LiveMessage | None, now: datetime
+) -> LiveStepResult:
+    """Apply `message`, if there is one, and write the status of every active train at `now`."""
+    await acquire_transaction_lock(session, AdvisoryLock.TRAIN_WRITES)
+    drop_counts = Counter(message.drop_counts if message else ())
+    updates = await match_trip_updates(session, message, drop_counts, now) if message else {}
+    trains = {*updates, *await list_active_trains(session, now)}
+    stop_times_by_trip_id = await load_stop_times(session, trains)
+    station_coordinates = await load_station_coordinates(session)
+
+    changed_trains = []
+    for train in trains:
+        stop_times = stop_times_by_trip_id[train.trip_id]
+        previous_status = get_status_key(train)
+        if message and (update := updates.get(train)):
+            try:
+                apply_trip_update(update, stop_times, now)
+                set_live_values(train, stop_times, update, message.updated_at)
+            except UnusableUpdateError as error:
+                drop_counts[error.reason] += 1
+        update_progress(train, stop_times, station_coordinates, now)
+        if get_status_key(train) != previous_status:
+            changed_trains.append(train)
+    await session.flush()
+    return LiveStepResult(changed_trains, drop_counts)

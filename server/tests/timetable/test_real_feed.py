@@ -1,0 +1,33 @@
+"""Searches on a real HŽPP feed, against results that were computed independently."""
+
+import json
+from datetime import date, time
+from itertools import groupby
+from operator import itemgetter
+
+from peron.clock import get_instant
+from peron.feeds.download import Download
+from peron.timetable.importer import import_timetable
+
+
+async def test_search_matches_every_expected_case(
+    real_feed_directory, session_factory, client, clock
+):
+    download = Download((real_feed_directory / "hzpp-gtfs-2026-04-23.zip").read_bytes())
+    cases = json.loads((real_feed_directory / "expected-direct-trips.json").read_text())
+    get_date = itemgetter("date")
+
+    actual_trips = {}
+    for date_text, date_cases in groupby(sorted(cases, key=get_date), key=get_date):
+        clock.set_time(get_instant(date.fromisoformat(date_text), time(12)))
+        async with session_factory.begin() as session:
+            await import_timetable(session, download, clock.now())
+        for case in date_cases:
+            parameters = {name: case[name] for name in ("from", "to", "date")}
+            response = await client.get("/timetable", params=parameters)
+            actual_trips[case["description"]] = [
+                {name: trip[name] for name in ("number", "schedDep", "schedArr")}
+                for trip in response.json()["trips"]
+            ]
+
+    assert actual_trips == {case["description"]: case["trips"] for case in cases}
