@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from dev import control
+from dev import alerts, control
 from dev.accounts import control as account_control
 from dev.accounts.mail_sink import MailSink, create_mail_router
 from dev.accounts.oauth_credentials import create_oidc_providers
@@ -40,6 +40,7 @@ def create_stand_in_app(settings: DevSettings, clock: Clock) -> FastAPI:
     app.state.control = control.ControlState()
     app.state.feed_simulator = FeedSimulator(gtfs_zip)
     app.include_router(control.router)
+    app.include_router(alerts.router)
     app.include_router(feeds.router)
     app.include_router(create_mail_router(mail_sink))
     app.include_router(account_control.router)

@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from peron import health
+from peron.alerts.router import router as alerts_router
 from peron.auth.oauth.clients import create_oidc_clients
 from peron.auth.oauth.router import router as oauth_router
 from peron.auth.router import router as auth_router
@@ -36,6 +37,7 @@ ROUTERS = [
     oauth_router,
     users_router,
     favourites_router,
+    alerts_router,
 ]
 
 

@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from peron.alerts.jobs import delete_expired_alerts, send_notice_alerts, send_train_alerts
 from peron.auth.jobs import delete_expired_auth_rows
 from peron.clock import Clock
 from peron.database import AdvisoryLock, create_engine, create_session_factory
@@ -31,6 +32,9 @@ def list_jobs(settings: WorkerSettings) -> list[Job]:
         Job(refresh_timetable_with_retries, timedelta(hours=6)),
         Job(extend_date_window, timedelta(hours=1)),
         Job(poll_live_feed, timedelta(seconds=settings.live_poll_interval_seconds)),
+        Job(send_train_alerts, timedelta(seconds=settings.live_poll_interval_seconds)),
+        Job(send_notice_alerts, timedelta(seconds=settings.notices_poll_interval_seconds)),
+        Job(delete_expired_alerts, timedelta(days=1)),
         Job(delete_expired_auth_rows, timedelta(hours=1)),
     ]
 

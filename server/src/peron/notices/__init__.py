@@ -1,0 +1,1 @@
+"""Official traffic notices, and the trains that they affect."""

@@ -1,0 +1,1 @@
+"""Alerts about saved trains and routes."""
