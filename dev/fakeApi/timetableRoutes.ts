@@ -37,6 +37,7 @@ export function buildTrip(
     liveUpdatedAt: null,
     cancelled: false,
     reportCount: 0,
+    noticeIds: [],
     ...overrides,
   };
 }
