@@ -2,6 +2,9 @@ from dataclasses import dataclass
 
 from peron.users.models import User
 
+EMAIL = "ana@example.com"
+PASSWORD = "correct horse"
+
 
 @dataclass(frozen=True)
 class Account:

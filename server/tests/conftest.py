@@ -101,6 +101,18 @@ async def client(app):
 
 
 @pytest.fixture
+async def second_client(api_settings, clock, session_factory):
+    """A client of a second application, which shares only the database with `app`."""
+    app = create_app(api_settings, clock)
+    transport = httpx.ASGITransport(app)
+    async with (
+        app.router.lifespan_context(app),
+        httpx.AsyncClient(transport=transport, base_url="http://api.test") as client,
+    ):
+        yield client
+
+
+@pytest.fixture
 def create_account(session_factory, api_settings, clock):
     """Commit a user with a session. Keyword arguments set `User` columns."""
 

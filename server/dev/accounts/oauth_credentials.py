@@ -53,7 +53,7 @@ def is_valid_apple_secret(apple: AppleSettings, client_secret: str) -> bool:
     try:
         token = jwt.decode_complete(
             client_secret,
-            APPLE_KEY.public_key(),
+            jwt.Key.load(APPLE_KEY.public_key(), "ES256"),
             algorithms=["ES256"],
             issuer=apple.team_id,
             subject=apple.client_id,

@@ -48,10 +48,10 @@ Email = Annotated[
 Code = Annotated[
     str, AfterValidator(parse_code), Field(description="The six mailed digits; spaces are ignored.")
 ]
-# The constraint also makes pydantic reject lone surrogates, which have no UTF-8 encoding.
-Password = Annotated[str, Field(min_length=0)]
 NewPassword = Annotated[
-    Password,
+    str,
+    # Any constraint makes pydantic reject lone surrogates, which have no UTF-8 encoding.
+    Field(min_length=0),
     AfterValidator(check_password_length),
     Field(description=f"{MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters."),
 ]
@@ -73,7 +73,7 @@ class RegistrationRequest(Schema):
 
 class LoginRequest(Schema):
     email: Email
-    password: Password
+    password: str = Field(max_length=MAX_PASSWORD_LENGTH)
 
 
 class PasswordResetRequest(Schema):

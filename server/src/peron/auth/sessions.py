@@ -18,14 +18,16 @@ SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
 
 
+def load_token_key(settings: ApiSettings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def start_session(
     session: AsyncSession, settings: ApiSettings, user: User, now: datetime
 ) -> SessionResponse:
     auth_session = AuthSession(id=uuid4(), user_id=user.id, expires_at=now + SESSION_LIFETIME)
     session.add(auth_session)
-    token = jwt.encode(
-        {"sid": str(auth_session.id)}, settings.session_secret.get_secret_value(), TOKEN_ALGORITHM
-    )
+    token = jwt.encode({"sid": str(auth_session.id)}, load_token_key(settings), TOKEN_ALGORITHM)
     return SessionResponse(token=token, user=UserProfile.from_user(user, now))
 
 
@@ -33,7 +35,7 @@ def decode_session_id(settings: ApiSettings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            load_token_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid"]},
         )

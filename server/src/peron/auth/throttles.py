@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from ipaddress import ip_network
+from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
@@ -42,8 +42,11 @@ def build_address_throttle(settings: ApiSettings, client_address: str) -> Thrott
 
 def get_client_network(client_address: str) -> str:
     """Return the /64 of an IPv6 address, since one subscriber holds all of it, else the input."""
-    is_ipv6 = ":" in client_address and "." not in client_address
-    return str(ip_network((client_address, 64), strict=False)) if is_ipv6 else client_address
+    try:
+        address = IPv6Address(client_address)
+    except ValueError:
+        return client_address
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 async def count_request(session: AsyncSession, throttle: Throttle, now: datetime) -> None:

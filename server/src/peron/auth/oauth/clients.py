@@ -134,9 +134,8 @@ def sign_apple_client_secret(apple: AppleSettings) -> str:
         "iat": issued_at,
         "exp": issued_at + APPLE_SECRET_LIFETIME_SECONDS,
     }
-    return jwt.encode(
-        claims, apple.private_key.get_secret_value(), "ES256", headers={"kid": apple.key_id}
-    )
+    key = jwt.Key.load(apple.private_key.get_secret_value(), "ES256")
+    return jwt.encode(claims, key, "ES256", headers={"kid": apple.key_id})
 
 
 def list_provider_configurations(settings: ApiSettings) -> Iterator[ProviderConfiguration]:
