@@ -14,6 +14,8 @@ from peron.logs import configure_logging
 from peron.migrations import migrate_database
 from peron.settings import DatabaseSettings, WorkerSettings, load_settings
 from peron.timetable.commands import import_timetable_source
+from peron.users.commands import set_user_role
+from peron.users.models import Role
 from peron.worker import run_worker
 
 app = typer.Typer(help="Operate the Peron server.", no_args_is_help=True, add_completion=False)
@@ -44,6 +46,20 @@ def import_timetable(source: Annotated[str, typer.Argument(metavar="PATH_OR_URL"
             asyncio.run(import_timetable_source(source, database_url, SystemClock()))
     except FeedError as error:
         raise SystemExit(f"The feed was rejected: {error}") from None
+
+
+@app.command("set-role")
+def set_role(
+    user: Annotated[str, typer.Argument(help="The email, or the account id that Profile shows.")],
+    role: Role,
+) -> None:
+    """Grant or revoke the moderator role. It applies from the user's next request."""
+    database_url = load_settings(DatabaseSettings).database_url
+    with exit_on_database_outage():
+        changed_user = asyncio.run(set_user_role(database_url, user, role))
+    if changed_user is None:
+        raise SystemExit(f"No user has the email or account id {user!r}.")
+    typer.echo(f"The user with id={changed_user.id} now has role={role}.")
 
 
 @app.command("worker")

@@ -1,7 +1,7 @@
 """Named API errors, and the handlers that give every failure a `{code, detail}` body."""
 
 import math
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import timedelta
 from enum import StrEnum, auto
 from typing import Any, ClassVar
@@ -10,7 +10,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic_core import PydanticCustomError
+from pydantic_core import ErrorDetails, PydanticCustomError
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
@@ -153,6 +153,11 @@ class DatabaseUnavailableError(ApiError):
     code = ErrorCode.DATABASE_UNAVAILABLE
 
 
+def describe_issues(issues: Iterable[ErrorDetails]) -> str:
+    """Describe validation errors without the rejected input, which can be a password."""
+    return "; ".join(f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in issues)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
@@ -162,11 +167,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        # The rejected input is omitted because it can be a password.
-        problems = (
-            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
-        )
-        api_error = InvalidRequestError("; ".join(problems))
+        api_error = InvalidRequestError(describe_issues(error.errors()))
         api_error.code = error.errors()[0].get("ctx", {}).get("code", api_error.code)
         return api_error.build_response()
 

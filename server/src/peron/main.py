@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -18,9 +19,15 @@ from peron.database import create_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
 from peron.favourites.router import router as favourites_router
 from peron.logs import configure_logging
+from peron.moderation.router import router as moderation_router
 from peron.notices.matching import NoticeMatcherCache
 from peron.notices.router import router as notices_router
+from peron.realtime.hub import EventHub
+from peron.realtime.router import router as realtime_router
+from peron.realtime.schemas import build_message_schemas
+from peron.reports.router import router as reports_router
 from peron.response_cache import GZIP_LEVEL, ResponseCache
+from peron.rides.router import router as rides_router
 from peron.settings import ApiSettings, load_settings
 from peron.stations.router import router as stations_router
 from peron.timetable.router import router as timetable_router
@@ -37,8 +44,21 @@ ROUTERS = [
     oauth_router,
     users_router,
     favourites_router,
+    rides_router,
+    reports_router,
+    moderation_router,
     alerts_router,
+    realtime_router,
 ]
+
+
+class ApiApplication(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        components = document["components"]
+        schemas = build_message_schemas() | components["schemas"]
+        components["schemas"] = dict(sorted(schemas.items()))
+        return document
 
 
 @asynccontextmanager
@@ -49,15 +69,17 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.read_session_factory = create_session_factory(
         engine.execution_options(isolation_level="AUTOCOMMIT")
     )
+    app.state.event_hub = EventHub()
     try:
-        yield
+        async with app.state.event_hub.run_listener(settings.database_url):
+            yield
     finally:
         await engine.dispose()
 
 
 def create_base_app() -> FastAPI:
     """Return the routes and error handlers alone, which define the OpenAPI document."""
-    app = FastAPI(
+    app = ApiApplication(
         title="Peron",
         version=version("peron"),
         lifespan=manage_resources,

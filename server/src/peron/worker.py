@@ -16,6 +16,8 @@ from peron.auth.jobs import delete_expired_auth_rows
 from peron.clock import Clock
 from peron.database import AdvisoryLock, create_engine, create_session_factory
 from peron.notices.jobs import poll_notices
+from peron.reports.jobs import prune_past_trains
+from peron.rides.jobs import delete_old_rides, end_finished_rides
 from peron.scheduling import Job, JobContext
 from peron.settings import WorkerSettings
 from peron.timetable.jobs import extend_date_window, refresh_timetable_with_retries
@@ -35,6 +37,9 @@ def list_jobs(settings: WorkerSettings) -> list[Job]:
         Job(send_train_alerts, timedelta(seconds=settings.live_poll_interval_seconds)),
         Job(send_notice_alerts, timedelta(seconds=settings.notices_poll_interval_seconds)),
         Job(delete_expired_alerts, timedelta(days=1)),
+        Job(end_finished_rides, timedelta(minutes=1)),
+        Job(delete_old_rides, timedelta(hours=1)),
+        Job(prune_past_trains, timedelta(days=1)),
         Job(delete_expired_auth_rows, timedelta(hours=1)),
     ]
 

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from peron.auth.errors import UnauthorizedError
 from peron.auth.models import AuthSession
 from peron.auth.schemas import SessionResponse
+from peron.events import build_revocation_event, publish_events
 from peron.settings import ApiSettings
 from peron.users.models import User
 from peron.users.schemas import UserProfile
@@ -68,4 +69,7 @@ async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def delete_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    await session.execute(delete(AuthSession).where(condition))
+    session_ids = await session.scalars(
+        delete(AuthSession).where(condition).returning(AuthSession.id)
+    )
+    await publish_events(session, map(build_revocation_event, session_ids))

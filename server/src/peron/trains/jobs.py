@@ -4,12 +4,15 @@ from datetime import datetime, timedelta
 
 import structlog
 
+from peron.events import Event, build_train_event, publish_events
 from peron.feeds.download import download_feed
 from peron.feeds.errors import FeedError
 from peron.feeds.gtfs_realtime import LiveMessage, parse_live_message
 from peron.scheduling import JobContext
 from peron.trains.live import run_live_step
 from peron.trains.models import LiveFeed, Train
+from peron.trains.schemas import StatusMessage
+from peron.trains.service import build_train_status
 
 MAX_BACKOFF_INTERVAL_COUNT = 4
 
@@ -46,6 +49,12 @@ async def fetch_live_message(context: JobContext, feed: LiveFeed) -> LiveMessage
     return message
 
 
+def build_status_event(train: Train, now: datetime) -> Event:
+    return build_train_event(
+        train.trip_id, StatusMessage(trip_status=build_train_status(train, now))
+    )
+
+
 async def poll_live_feed(context: JobContext) -> list[Train]:
     """Poll the live feed, advance the trains, and return those whose status changed.
 
@@ -58,6 +67,10 @@ async def poll_live_feed(context: JobContext) -> list[Train]:
     async with context.session_factory.begin() as session:
         result = await run_live_step(session, message, context.clock.now())
         await session.merge(feed)
+        await publish_events(
+            session,
+            (build_status_event(train, context.clock.now()) for train in result.changed_trains),
+        )
     if message:
         logger.info(
             "live_poll_applied",

@@ -1,4 +1,5 @@
 from datetime import date
+from typing import Literal
 
 from pydantic import Field
 
@@ -21,6 +22,13 @@ class TrainStatus(Schema):
     """Time of the live update behind the position; null when there is only the schedule."""
     next_station_id: str | None
     """The origin before departure; null once finished or cancelled."""
+
+
+class StatusMessage(Schema):
+    """A train's state, delay, next stop or position changed."""
+
+    type: Literal["status"] = "status"
+    trip_status: TrainStatus
 
 
 class TrainSummary(TrainStatus):

@@ -1,8 +1,10 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from peron.users.errors import UserSuspendedError
 from peron.users.models import User
 from peron.users.schemas import ProfileUpdate
 
@@ -23,3 +25,8 @@ async def find_user_by_id_or_email(session: AsyncSession, identifier: str) -> Us
 def update_profile(user: User, update: ProfileUpdate) -> None:
     for name, value in update.model_dump(exclude_none=True, by_alias=False).items():
         setattr(user, name, value)
+
+
+def check_not_suspended(user: User, now: datetime) -> None:
+    if suspended_until := user.get_suspension_end(now):
+        raise UserSuspendedError(suspended_until)

@@ -1,0 +1,1 @@
+"""Review of flagged reports, suspensions and their audit record."""

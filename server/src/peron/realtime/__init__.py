@@ -1,0 +1,1 @@
+"""The /ws endpoint, fed by PostgreSQL LISTEN/NOTIFY."""

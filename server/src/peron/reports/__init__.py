@@ -1,0 +1,1 @@
+"""Passenger reports and their flags."""

@@ -1,0 +1,1 @@
+"""Confirmed presence of a user on a train."""
