@@ -8,16 +8,21 @@ export function useNow(): number {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => setNow(Date.now()),
-      TICK_INTERVAL_MS - (Date.now() % TICK_INTERVAL_MS),
-    );
-    return () => clearTimeout(timer);
-  }, [now]);
-
-  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleTick(): void {
+      const delayMs = TICK_INTERVAL_MS - (Date.now() % TICK_INTERVAL_MS);
+      timer = setTimeout(() => {
+        setNow(Date.now());
+        scheduleTick();
+      }, delayMs);
+    }
+    scheduleTick();
+    // Timers stand still in the background.
     const subscription = AppState.addEventListener('change', () => setNow(Date.now()));
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, []);
 
   return now;
