@@ -27,6 +27,7 @@ export default function getConfig(): ExpoConfig {
         'expo-splash-screen',
         { image: './assets/logo.png', imageWidth: 240, backgroundColor: NAVY },
       ],
+      ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     ],
   };

@@ -1,5 +1,6 @@
 import { type Persistor, persistStore } from 'redux-persist';
 
+import { createSession } from './createSession';
 import { createApiClient } from './services/api/client';
 import type { Services } from './services/context';
 import type { Adapters } from './services/device/adapters';
@@ -15,13 +16,17 @@ export interface Runtime {
 /** Creates the objects that live as long as the app, and connects them. */
 export function createRuntime(apiUrl: string, adapters: Adapters): Runtime {
   const store = createStore();
+  const queryCache = createQueryCache();
+  const session = createSession(store, queryCache, adapters.secureStorage);
   const api = createApiClient({
     baseUrl: apiUrl,
     fetch: adapters.fetch,
     onConnectionError: adapters.networkMonitor.refresh,
+    getToken: session.getToken,
+    onUnauthorized: session.expire,
   });
   return {
-    services: { adapters, api, queryCache: createQueryCache() },
+    services: { adapters, api, queryCache, session },
     store,
     persistor: persistStore(store),
   };

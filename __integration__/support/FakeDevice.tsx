@@ -7,6 +7,7 @@ export class FakeDevice {
   backend = createFakeBackend();
   /** The props of the open date or time picker. */
   pickerProps = null;
+  secureItems = new Map<string, string>();
   private networkListeners = new Set<(isOnline: boolean) => void>();
 
   adapters = {
@@ -18,6 +19,11 @@ export class FakeDevice {
         return () => this.networkListeners.delete(listener);
       },
       refresh: () => undefined,
+    },
+    secureStorage: {
+      getItem: async (key) => this.secureItems.get(key) ?? null,
+      setItem: async (key, value) => void this.secureItems.set(key, value),
+      removeItem: async (key) => void this.secureItems.delete(key),
     },
     DateTimePicker: (props) => {
       this.pickerProps = props;

@@ -6,12 +6,17 @@ export type TimetableStackParams = {
   TimetableResult: { fromStationId: string; toStationId: string; date?: string; time?: string };
 };
 
+export type AuthStackParams = {
+  Credentials: { isSessionExpired?: boolean } | undefined;
+};
+
 export type TabParams = {
   Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
 };
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SignIn: NavigatorScreenParams<AuthStackParams> | undefined;
   StationPicker: { field: 'from' | 'to' };
 };
 

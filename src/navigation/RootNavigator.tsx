@@ -2,9 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
 import { StationPickerScreen } from '../screens/StationPickerScreen';
 import { useTheme } from '../theme';
+import { AuthNavigator } from './AuthNavigator';
 import { linking } from './linking';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,7 +34,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
+        <Stack.Screen name="SignIn" component={AuthNavigator} />
       </Stack.Navigator>
+      <SessionObserver />
     </NavigationContainer>
   );
 }

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<RootStackParams> = {
           },
         },
       },
+      SignIn: { initialRouteName: 'Credentials', screens: { Credentials: 'sign-in' } },
       StationPicker: 'station-picker/:field(from|to)',
     },
   },

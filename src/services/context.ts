@@ -3,11 +3,13 @@ import { createContext, use } from 'react';
 import type { ApiClient } from './api/client';
 import type { Adapters } from './device/adapters';
 import type { QueryCache } from './queryCache';
+import type { Session } from './session';
 
 export interface Services {
   adapters: Adapters;
   api: ApiClient;
   queryCache: QueryCache;
+  session: Session;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -4,10 +4,12 @@ import { PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
 
 import { preferencesReducer } from './preferencesSlice';
 import { searchReducer } from './searchSlice';
+import { sessionReducer } from './sessionSlice';
 
 const rootReducer = combineReducers({
   preferences: preferencesReducer,
   search: searchReducer,
+  session: sessionReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

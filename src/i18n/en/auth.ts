@@ -1,1 +1,6 @@
-export const auth = {};
+export const auth = {
+  signInTitle: 'Sign in to Peron',
+  signIn: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+};

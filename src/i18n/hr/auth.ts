@@ -1,1 +1,6 @@
-export const auth = {};
+export const auth = {
+  signInTitle: 'Prijava u Peron',
+  signIn: 'Prijavi se',
+  email: 'E-pošta',
+  password: 'Lozinka',
+};

@@ -1,9 +1,10 @@
-import createClient, { type Client } from 'openapi-fetch';
+import createClient, { type Client, type Middleware } from 'openapi-fetch';
 
 import type { paths } from '../../lib/api-schema.generated';
 import { ApiError, type ErrorBody } from '../../lib/apiError';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+const BEARER_PREFIX = 'Bearer ';
 
 export type ApiClient = Client<paths>;
 
@@ -12,6 +13,9 @@ export interface ApiClientOptions {
   fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
   /** Runs when a request gets no response. */
   onConnectionError: () => void;
+  getToken: () => Promise<string | null>;
+  /** Runs when the server refuses a request's session, with the token that the request carried. */
+  onUnauthorized: (token: string | null) => Promise<void>;
 }
 
 /** Sends `request` and buffers its body, so that the timeout also covers a stalled download. */
@@ -31,11 +35,29 @@ async function fetchWithTimeout(request: Request, options: ApiClientOptions): Pr
   }
 }
 
+function createAuthMiddleware({ getToken, onUnauthorized }: ApiClientOptions): Middleware {
+  return {
+    async onRequest({ request }) {
+      const token = await getToken();
+      if (token) request.headers.set('Authorization', BEARER_PREFIX + token);
+    },
+    async onResponse({ request, response, schemaPath }) {
+      // A 401 from an /auth route refuses credentials, not the current session.
+      if (response.status !== 401 || schemaPath.startsWith('/auth/')) return;
+      await onUnauthorized(
+        request.headers.get('Authorization')?.slice(BEARER_PREFIX.length) ?? null,
+      );
+    },
+  };
+}
+
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  return createClient<paths>({
+  const client = createClient<paths>({
     baseUrl: options.baseUrl,
     fetch: (request) => fetchWithTimeout(request, options),
   });
+  client.use(createAuthMiddleware(options));
+  return client;
 }
 
 function isErrorBody(body: unknown): body is ErrorBody {

@@ -3,10 +3,12 @@ import type { ComponentType } from 'react';
 import type { ApiClientOptions } from '../api/client';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { NetworkMonitor } from './networkMonitor';
+import type { SecureStorage } from './secureStorage';
 
 /** Everything that needs a phone. Each entry point passes its own implementations to `<App>`. */
 export interface Adapters {
   fetch: ApiClientOptions['fetch'];
   networkMonitor: NetworkMonitor;
+  secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
