@@ -1,10 +1,23 @@
+import type { Coordinates } from '../src/lib/coordinates';
+import type { LocationPermission } from '../src/services/device/location';
+
 /** The state of the simulated phone. It lives in localStorage, which the panel and the app's frame share. */
 export interface DeviceSettings {
   isOffline: boolean;
+  locationPermission: LocationPermission;
+  /** Null when the phone gets no fix. */
+  position: Coordinates | null;
 }
 
+/** Zagreb's main square. */
+export const DEFAULT_POSITION: Coordinates = { lat: 45.8131, lon: 15.9772 };
+
 const STORAGE_KEY = 'dev:deviceSettings';
-const DEFAULT_SETTINGS: DeviceSettings = { isOffline: false };
+const DEFAULT_SETTINGS: DeviceSettings = {
+  isOffline: false,
+  locationPermission: 'granted',
+  position: DEFAULT_POSITION,
+};
 
 export function getDeviceSettings(): DeviceSettings {
   return { ...DEFAULT_SETTINGS, ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };

@@ -1,17 +1,20 @@
 import { act } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../dev/fakeApi/createFakeBackend';
+import { FakeLocationProvider } from './FakeLocationProvider';
 
 /** A phone and the backend that it talks to. It outlives an app restart, as AsyncStorage does. */
 export class FakeDevice {
   backend = createFakeBackend();
   /** The props of the open date or time picker. */
   pickerProps = null;
+  location = new FakeLocationProvider();
   secureItems = new Map<string, string>();
   private networkListeners = new Set<(isOnline: boolean) => void>();
 
   adapters = {
     fetch: this.backend.api.fetch,
+    location: this.location,
     networkMonitor: {
       subscribe: (listener) => {
         this.networkListeners.add(listener);

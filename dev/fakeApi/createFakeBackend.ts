@@ -1,12 +1,14 @@
 import { addAuthRoutes, type FakeAuth } from './authRoutes';
 import { FakeApi } from './FakeApi';
 import { addTimetableRoutes, type FakeTimetable } from './timetableRoutes';
+import { addTrainRoutes, type FakeTrains } from './trainRoutes';
 
 /** The fake API, and the data behind each group of its routes. */
 export interface FakeBackend {
   api: FakeApi;
   auth: FakeAuth;
   timetable: FakeTimetable;
+  trains: FakeTrains;
 }
 
 export function createFakeBackend(): FakeBackend {
@@ -16,5 +18,6 @@ export function createFakeBackend(): FakeBackend {
     api,
     auth,
     timetable: addTimetableRoutes(api),
+    trains: addTrainRoutes(api),
   };
 }

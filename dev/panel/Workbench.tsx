@@ -6,6 +6,7 @@ import { Text } from '../../src/components/ui';
 import { createThemedStyles, SPACING } from '../../src/theme';
 import { useAppFonts } from '../../src/theme/useAppFonts';
 import { ConnectivitySection } from './ConnectivitySection';
+import { LocationSection } from './LocationSection';
 
 const MIN_WORKBENCH_WIDTH = 800;
 const PHONE_STYLE = {
@@ -33,6 +34,7 @@ export function Workbench(): ReactElement {
         <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
           <Text variant="title">Dev panel</Text>
           <ConnectivitySection />
+          <LocationSection />
         </ScrollView>
       </View>
     </QueryClientProvider>

@@ -1,4 +1,5 @@
 import type { Adapters } from '../services/device/adapters';
+import { expoLocationProvider } from './expoLocationProvider';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { createNetInfoMonitor } from './netInfoMonitor';
@@ -6,6 +7,7 @@ import { createNetInfoMonitor } from './netInfoMonitor';
 export function createNativeAdapters(apiUrl: string): Adapters {
   return {
     fetch: (request, init) => fetch(request, init),
+    location: expoLocationProvider,
     networkMonitor: createNetInfoMonitor(apiUrl),
     secureStorage: nativeSecureStorage,
     DateTimePicker: NativeDateTimePicker,

@@ -17,6 +17,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SignIn: NavigatorScreenParams<AuthStackParams> | undefined;
+  /** The two stations, when given, are the passenger's. */
+  TrainDetail: { tripId: string; fromStationId?: string; toStationId?: string };
   StationPicker: { field: 'from' | 'to' };
 };
 

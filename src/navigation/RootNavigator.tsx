@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
 import { StationPickerScreen } from '../screens/StationPickerScreen';
+import { TrainDetailScreen } from '../screens/TrainDetailScreen';
 import { useTheme } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { linking } from './linking';
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="TrainDetail" component={TrainDetailScreen} />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
         <Stack.Screen name="SignIn" component={AuthNavigator} />
       </Stack.Navigator>

@@ -19,6 +19,7 @@ export const linking: LinkingOptions<RootStackParams> = {
         },
       },
       SignIn: { initialRouteName: 'Credentials', screens: { Credentials: 'sign-in' } },
+      TrainDetail: 'train/:tripId',
       StationPicker: 'station-picker/:field(from|to)',
     },
   },

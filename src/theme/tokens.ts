@@ -4,6 +4,7 @@ export const LIGHT_COLORS = {
   headerCard: '#FFFFFF',
   headerText: '#FFFFFF',
   headerMutedText: '#AEBCDD',
+  headerTrack: '#2C3F6E',
   headerAccent: '#5B86FF',
   headerWarning: '#FFC662',
   headerSuccess: '#5AD69F',

@@ -1,1 +1,25 @@
-export const trains = {};
+export const trains = {
+  trainTitle: 'Train {{number}}',
+  busTitle: 'Bus {{number}}',
+  fallbackTitle: 'Train',
+  headline: {
+    scheduled: 'Departs · {{time}}',
+    running: 'Next stop · {{time}}',
+    arrived: 'Arrived · {{time}}',
+    cancelled: 'Not running to',
+  },
+  finished: 'Journey finished',
+  stops: 'Stops',
+  nextStop: 'Next stop',
+  departs: 'Departs',
+  track: 'Track {{track}}',
+  skipped: "Doesn't stop here",
+  boarding: 'You get on',
+  alighting: 'You get off',
+  spokenPassed: 'passed',
+  spokenArrival: 'arrival {{time}}',
+  spokenDeparture: 'departure {{time}}',
+  notFoundTitle: "We can't find this train",
+  notFoundMessage: 'The link may be old, or the train is no longer in the timetable.',
+  goBack: 'Go back',
+};

@@ -1,1 +1,25 @@
-export const trains = {};
+export const trains = {
+  trainTitle: 'Vlak {{number}}',
+  busTitle: 'Autobus {{number}}',
+  fallbackTitle: 'Vlak',
+  headline: {
+    scheduled: 'Polazak · {{time}}',
+    running: 'Sljedeća stanica · {{time}}',
+    arrived: 'Stigao · {{time}}',
+    cancelled: 'Ne vozi za odredište',
+  },
+  finished: 'Vožnja je završila',
+  stops: 'Stanice',
+  nextStop: 'Sljedeća stanica',
+  departs: 'Polazak',
+  track: 'Kolosijek {{track}}',
+  skipped: 'Ovdje ne staje',
+  boarding: 'Ovdje ulazite',
+  alighting: 'Ovdje izlazite',
+  spokenPassed: 'prošao',
+  spokenArrival: 'dolazak u {{time}}',
+  spokenDeparture: 'polazak u {{time}}',
+  notFoundTitle: 'Ne možemo pronaći taj vlak',
+  notFoundMessage: 'Poveznica je možda zastarjela ili vlak više nije u voznom redu.',
+  goBack: 'Vrati se',
+};

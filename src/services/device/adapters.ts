@@ -2,12 +2,14 @@ import type { ComponentType } from 'react';
 
 import type { ApiClientOptions } from '../api/client';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { LocationProvider } from './location';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything that needs a phone. Each entry point passes its own implementations to `<App>`. */
 export interface Adapters {
   fetch: ApiClientOptions['fetch'];
+  location: LocationProvider;
   networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,0 +1,119 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DelayBadge } from '../../components/train/DelayBadge';
+import { TrainProgress } from '../../components/train/TrainProgress';
+import { PageHeader, Text } from '../../components/ui';
+import { formatDate } from '../../domain/dateLabels';
+import { type Delay, formatSpokenDelay } from '../../domain/delay';
+import { formatTime } from '../../domain/time';
+import {
+  getNextStopTime,
+  getTrainDelay,
+  hasDelayBadge,
+  type TrainDetail,
+} from '../../domain/trains';
+import { useNow } from '../../hooks/app/useNow';
+import { SPACING, useIsCompactLayout } from '../../theme';
+
+/** Returns the station that matters in the train's state, and the line above it. */
+function getHeadline(
+  train: TrainDetail,
+  delay: Delay,
+  t: TFunction,
+): { caption: string; stationName: string } {
+  const time = formatTime(getNextStopTime(train, delay) ?? train.schedDep);
+  const stationName = train.nextStationName ?? train.destinationName;
+  switch (train.state) {
+    case 'scheduled':
+      return { caption: t('trains.headline.scheduled', { time }), stationName };
+    case 'running':
+      return { caption: t('trains.headline.running', { time }), stationName };
+    case 'cancelled':
+      return { caption: t('trains.headline.cancelled'), stationName };
+    case 'finished': {
+      const lastStop = train.stops.findLast(({ cancelled }) => !cancelled);
+      const arrivedAt = typeof delay === 'number' ? lastStop?.expArr : null;
+      return {
+        caption: arrivedAt
+          ? t('trains.headline.arrived', { time: formatTime(arrivedAt) })
+          : t('trains.finished'),
+        stationName: lastStop?.stationName ?? stationName,
+      };
+    }
+  }
+}
+
+interface TrainHeaderProps {
+  train: TrainDetail;
+  onBack: () => void;
+  actions?: ReactNode;
+}
+
+export function TrainHeader({ train, onBack, actions }: TrainHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const delay = getTrainDelay(train, useNow());
+  const hasDelay = hasDelayBadge(train, delay);
+  const { caption, stationName } = getHeadline(train, delay, t);
+  const spokenParts = [caption, stationName, hasDelay && formatSpokenDelay(delay, t)];
+
+  const title = (
+    <>
+      <Text role="heading" variant="heading" color="headerText">
+        {t(train.category === 'bus' ? 'trains.busTitle' : 'trains.trainTitle', {
+          number: train.number,
+        })}
+      </Text>
+      <Text variant="label" color="headerMutedText">
+        {t(`delay.category.${train.category}`)} · {formatDate(train.runDate, 'medium')}
+      </Text>
+    </>
+  );
+
+  return (
+    <PageHeader variant="hero" title={title} onBack={onBack} actions={actions}>
+      <View
+        accessible
+        role="group"
+        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        style={styles.status}
+      >
+        <Text variant="label" color="headerMutedText">
+          {caption}
+        </Text>
+        <View style={styles.headline}>
+          <Text variant={isCompact ? 'title' : 'display'} color="headerText" style={styles.station}>
+            {stationName}
+          </Text>
+          {hasDelay && <DelayBadge delay={delay} isLarge />}
+        </View>
+      </View>
+      <View style={styles.progress}>
+        {train.state !== 'cancelled' && (
+          <TrainProgress variant="header" progress={train.progress} />
+        )}
+        <View style={styles.terminals}>
+          <Text variant="label" color="headerMutedText" style={styles.origin}>
+            {train.originName}
+          </Text>
+          <Text variant="label" color="headerMutedText" style={styles.destination}>
+            {train.destinationName}
+          </Text>
+        </View>
+      </View>
+    </PageHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginTop: SPACING.xs },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  station: { flex: 1 },
+  progress: { gap: SPACING.xxs },
+  terminals: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
+  origin: { flexShrink: 1 },
+  destination: { flexShrink: 1, textAlign: 'right' },
+});

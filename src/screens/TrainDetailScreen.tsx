@@ -1,0 +1,54 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionBanner, Page } from '../components/ui';
+import { getViewState } from '../domain/viewState';
+import { StopList } from '../features/trains/StopList';
+import { TrainFallback } from '../features/trains/TrainFallback';
+import { TrainHeader } from '../features/trains/TrainHeader';
+import { useConnectionStatus } from '../hooks/app/useConnectionStatus';
+import { useRefresh } from '../hooks/app/useRefresh';
+import { useTrainQuery } from '../hooks/trains/useTrainQuery';
+import type { RootStackParams } from '../lib/routeParams';
+import { SPACING } from '../theme';
+
+export function TrainDetailScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParams, 'TrainDetail'>): ReactElement {
+  const query = useTrainQuery(route.params);
+  const refreshProps = useRefresh(query.refetch);
+  const connection = useConnectionStatus(
+    query,
+    query.data?.state !== 'running' || query.data.liveDataAvailable,
+  );
+  const state = getViewState(query);
+
+  if (state.kind !== 'ready') {
+    return (
+      <TrainFallback state={state} onBack={navigation.goBack} onRetry={refreshProps.refresh} />
+    );
+  }
+  const train = state.data;
+
+  return (
+    <Page>
+      <TrainHeader train={train} onBack={navigation.goBack} />
+      <View style={styles.toolbar}>
+        <ConnectionBanner {...connection} />
+      </View>
+      <StopList
+        key={train.tripId}
+        train={train}
+        passengerStations={route.params}
+        updatedAt={query.dataUpdatedAt}
+        {...refreshProps}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+});
