@@ -5,11 +5,10 @@ from contextlib import suppress
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from dev.accounts.seed import seed_users
-from dev.cors import allow_browser_preview
 from dev.database import prepare_database
+from dev.http_server import serve_with_cors
 from dev.settings import DevSettings, build_api_settings, build_worker_settings
 from dev.stand_ins import create_stand_in_app
 from peron.clock import SystemClock
@@ -34,7 +33,7 @@ def serve_stand_ins() -> None:
     """Serve the simulated feeds, SMTP, OpenID Connect and the control routes."""
     settings = load_settings(DevSettings)
     app = create_stand_in_app(settings, SystemClock())
-    uvicorn.run(allow_browser_preview(app), port=settings.stand_in_port, log_level="warning")
+    serve_with_cors(app, settings.stand_in_port)
 
 
 @cli.command("api")
@@ -43,12 +42,7 @@ def serve_api() -> None:
     settings = load_settings(DevSettings)
     configure_logging()
     app = create_app(build_api_settings(settings), SystemClock())
-    uvicorn.run(
-        allow_browser_preview(app),
-        host=settings.dev_api_host,
-        port=settings.api_port,
-        log_config=None,
-    )
+    serve_with_cors(app, settings.api_port, settings.dev_api_host)
 
 
 @cli.command("worker")

@@ -15,6 +15,12 @@ async def fast_train(session):
     return await create_train(session, "700", FAST_STOPS, path_station_ids=PATH)
 
 
+@pytest.fixture
+async def local_train(session):
+    stops = {station_id: f"{8 + index}:00" for index, station_id in enumerate(PATH)}
+    return await create_train(session, "4000", stops)
+
+
 async def get_trip_notice_ids(client, from_id, to_id):
     query = {"from": from_id, "to": to_id, "date": str(TODAY)}
     trips = (await client.get("/timetable", params=query)).json()["trips"]
@@ -41,14 +47,13 @@ async def test_notice_affects_a_trip_that_shares_two_stations_on_an_active_date(
     assert await get_trip_notice_ids(client, ZAGREB, to_id) == expected_ids
 
 
-async def test_notice_affects_a_trip_inside_its_line(client, session, fast_train, poll_page):
-    await create_train(session, "4100", {"karlovac": "10:00", "duga-resa": "10:10"})
+async def test_notice_affects_a_trip_inside_its_line(client, local_train, poll_page):
     await poll_page(build_item("Jastrebarsko - Ogulin (12.5.)"))
 
     assert await get_trip_notice_ids(client, "karlovac", "duga-resa") == AFFECTED
 
 
-async def test_no_line_is_inferred_between_distant_stations(client, fast_train, poll_page):
+async def test_no_line_is_inferred_between_distant_stations(client, local_train, poll_page):
     await poll_page(build_item("Zagreb - Rijeka (12.5.)"))
 
     assert await get_trip_notice_ids(client, ZAGREB, "karlovac") == []

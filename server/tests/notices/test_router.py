@@ -63,6 +63,14 @@ async def test_notice_with_an_unreadable_title_is_valid_from_when_it_was_first_s
     assert (notice["validFrom"], notice["validTo"]) == ("2026-05-12T07:00:00+02:00", None)
 
 
+async def test_lines_are_resolved_once_the_stations_are_imported(client, session, poll_page):
+    await poll_page(build_item("Karlovac - Ogulin"))
+    await create_stations(session)
+    await poll_page(build_item("Karlovac - Ogulin"))
+
+    assert (await get_only_notice(client))["lineIds"] == ["karlovac_ogulin"]
+
+
 async def test_lines_never_come_from_the_body(client, session, poll_page):
     await create_stations(session)
     await poll_page(build_item("Obavijest", "<p>Karlovac - Ogulin</p>"))

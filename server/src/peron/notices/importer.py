@@ -20,17 +20,20 @@ async def import_notices(
     session: AsyncSession, feed_notices: Sequence[FeedNotice], now: datetime
 ) -> None:
     await session.execute(delete(Notice).where(Notice.removed_at < now - REMOVED_NOTICE_RETENTION))
-    line_resolver = await LineResolver.load(session, get_local_date(now))
     unlisted_notices = {notice.id: notice for notice in await session.scalars(select(Notice))}
 
+    line_resolver: LineResolver | None = None
     for page_index, feed_notice in enumerate(feed_notices):
         notice = unlisted_notices.pop(feed_notice.id, None)
         if notice is None:
             notice = Notice(id=feed_notice.id, first_seen_at=now)
-            session.add(notice)
         notice.page_index = page_index
-        notice.lines = line_resolver.resolve_lines(feed_notice.title)
+        # Lines stay empty until the first timetable import has supplied the stations.
+        if notice.title != feed_notice.title or not notice.lines:
+            line_resolver = line_resolver or await LineResolver.load(session)
+            notice.lines = line_resolver.resolve_lines(feed_notice.title)
         _update_notice(notice, feed_notice, now)
+        session.add(notice)
 
     for notice in unlisted_notices.values():
         if notice.removed_at is None:

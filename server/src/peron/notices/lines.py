@@ -1,11 +1,9 @@
 """Resolves the station names in a notice's title to lines of the network."""
 
 from collections.abc import Iterable
-from datetime import date, timedelta
 from itertools import pairwise
 from typing import Self
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.feeds.notices import parse_line_names
@@ -13,12 +11,11 @@ from peron.feeds.station_ids import build_station_id
 from peron.notices.models import Line, LineStation
 from peron.stations.models import Station
 from peron.stations.service import list_stations
-from peron.trains.models import Train
-from peron.trains.paths import Coordinates, PathFinder, get_distance_meters
+from peron.trains.paths import Coordinates, PathFinder, get_distance_meters, load_path_finder
 
 STATION_ID_ALIASES = {"zagreb": "zagreb-glavni-kolodvor", "zagreb-gk": "zagreb-glavni-kolodvor"}
 
-MAX_HOP_METERS = 60_000
+MAX_HOP_METERS = 100_000
 """Between stations farther apart, `PathFinder` can choose the wrong line, so none is inferred."""
 
 
@@ -28,13 +25,8 @@ class LineResolver:
         self.path_finder = path_finder
 
     @classmethod
-    async def load(cls, session: AsyncSession, today: date) -> Self:
-        paths = await session.scalars(
-            select(Train.path_station_ids)
-            .where(Train.run_date.between(today, today + timedelta(days=6)))
-            .distinct()
-        )
-        return cls(await list_stations(session), PathFinder(map(tuple, paths)))
+    async def load(cls, session: AsyncSession) -> Self:
+        return cls(await list_stations(session), await load_path_finder(session))
 
     def resolve_lines(self, title: str) -> list[Line]:
         """Return the lines of `title`. A name that matches no station is skipped."""
