@@ -1,5 +1,7 @@
 import { addAuthRoutes, type FakeAuth } from './authRoutes';
+import { addBoardRoutes, type FakeBoard } from './boardRoutes';
 import { FakeApi } from './FakeApi';
+import { addNoticeRoutes, type FakeNotices } from './noticeRoutes';
 import { addTimetableRoutes, type FakeTimetable } from './timetableRoutes';
 import { addTrainRoutes, type FakeTrains } from './trainRoutes';
 
@@ -7,6 +9,8 @@ import { addTrainRoutes, type FakeTrains } from './trainRoutes';
 export interface FakeBackend {
   api: FakeApi;
   auth: FakeAuth;
+  board: FakeBoard;
+  notices: FakeNotices;
   timetable: FakeTimetable;
   trains: FakeTrains;
 }
@@ -17,6 +21,8 @@ export function createFakeBackend(): FakeBackend {
   return {
     api,
     auth,
+    board: addBoardRoutes(api),
+    notices: addNoticeRoutes(api),
     timetable: addTimetableRoutes(api),
     trains: addTrainRoutes(api),
   };

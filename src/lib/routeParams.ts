@@ -10,8 +10,14 @@ export type AuthStackParams = {
   Credentials: { isSessionExpired?: boolean } | undefined;
 };
 
+export type StationsStackParams = {
+  StationSearch: undefined;
+  StationBoard: { stationId: string };
+};
+
 export type TabParams = {
   Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
+  Stations: NavigatorScreenParams<StationsStackParams> | undefined;
 };
 
 export type RootStackParams = {
@@ -20,6 +26,7 @@ export type RootStackParams = {
   /** The two stations, when given, are the passenger's. */
   TrainDetail: { tripId: string; fromStationId?: string; toStationId?: string };
   StationPicker: { field: 'from' | 'to' };
+  Notices: { noticeId?: string } | undefined;
 };
 
 declare global {

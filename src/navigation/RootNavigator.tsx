@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
+import { NoticesScreen } from '../screens/NoticesScreen';
 import { StationPickerScreen } from '../screens/StationPickerScreen';
 import { TrainDetailScreen } from '../screens/TrainDetailScreen';
 import { useTheme } from '../theme';
@@ -37,6 +38,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="TrainDetail" component={TrainDetailScreen} />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
         <Stack.Screen name="SignIn" component={AuthNavigator} />
+        <Stack.Screen
+          name="Notices"
+          component={NoticesScreen}
+          getId={({ params }) => params?.noticeId}
+        />
       </Stack.Navigator>
       <SessionObserver />
     </NavigationContainer>

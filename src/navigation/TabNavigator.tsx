@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import type { TabParams } from '../lib/routeParams';
 import { FONT_FAMILIES, TYPOGRAPHY, useTheme } from '../theme';
+import { StationsNavigator } from './StationsNavigator';
 import { TimetableNavigator } from './TimetableNavigator';
 
 const TAB_BAR_HEIGHT = 56;
@@ -57,6 +58,11 @@ export function TabNavigator(): ReactElement {
         name="Timetable"
         component={TimetableNavigator}
         options={getTabOptions(t('common.tabs.timetable'), 'time-outline', 'time')}
+      />
+      <Tab.Screen
+        name="Stations"
+        component={StationsNavigator}
+        options={getTabOptions(t('common.tabs.stations'), 'business-outline', 'business')}
       />
     </Tab.Navigator>
   );

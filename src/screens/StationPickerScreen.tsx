@@ -1,10 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Page, PageHeader, SearchField } from '../components/ui';
-import { StationList } from '../features/stations/StationList';
-import { useStationMatches } from '../hooks/stations/useStationMatches';
+import { StationSearch } from '../features/stations/StationSearch';
 import type { RootStackParams } from '../lib/routeParams';
 import { useAppDispatch } from '../store';
 import { type SearchStation, setSearchStation } from '../store/searchSlice';
@@ -16,8 +14,6 @@ export function StationPickerScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { field } = route.params;
-  const [searchText, setSearchText] = useState('');
-  const [bestMatch] = useStationMatches(searchText);
 
   function selectStation(station: SearchStation): void {
     dispatch(setSearchStation({ field, station }));
@@ -25,17 +21,11 @@ export function StationPickerScreen({
   }
 
   return (
-    <Page>
-      <PageHeader title={t(`timetable.${field}`)} onBack={navigation.goBack}>
-        <SearchField
-          autoFocus
-          label={t('stations.searchLabel')}
-          value={searchText}
-          onChangeText={setSearchText}
-          onSubmitEditing={() => searchText.trim() && bestMatch && selectStation(bestMatch)}
-        />
-      </PageHeader>
-      <StationList searchText={searchText} onSelect={selectStation} />
-    </Page>
+    <StationSearch
+      variant="picker"
+      title={t(`timetable.${field}`)}
+      onSelect={selectStation}
+      onBack={navigation.goBack}
+    />
   );
 }

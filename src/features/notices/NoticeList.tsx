@@ -38,7 +38,9 @@ export function NoticeList({ filter, noticeId, now, onShowAll }: NoticeListProps
   const notices = query.data?.notices ?? [];
 
   function toggleNotice(id: string): void {
-    setExpandedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setExpandedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
   }
 
   function renderEmptyList(): ReactElement {
@@ -95,9 +97,7 @@ export function NoticeList({ filter, noticeId, now, onShowAll }: NoticeListProps
             connection={connection}
             checkedAt={query.data.checkedAt}
             now={now}
-            isNoticeMissing={
-              noticeId !== undefined && !notices.some(({ id }) => id === noticeId)
-            }
+            isNoticeMissing={noticeId !== undefined && !notices.some(({ id }) => id === noticeId)}
           />
         )
       }

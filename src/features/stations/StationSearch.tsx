@@ -50,9 +50,15 @@ export function StationSearch({
         />
         {variant === 'browser' && query.data && <ConnectionBanner {...connection} />}
       </PageHeader>
-      <StationList searchText={searchText} hasChevrons={variant === 'browser'} onSelect={onSelect} />
+      <StationList
+        searchText={searchText}
+        hasChevrons={variant === 'browser'}
+        onSelect={onSelect}
+      />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ subtitle: { marginTop: -SPACING.md, marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  subtitle: { marginTop: -SPACING.md, marginBottom: SPACING.xs },
+});

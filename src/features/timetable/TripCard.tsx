@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DelayBadge } from '../../components/train/DelayBadge';
 import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
-import { LoadingPlaceholder, PlaceholderBar, Surface, Text } from '../../components/ui';
+import { Icon, LoadingPlaceholder, PlaceholderBar, Surface, Text } from '../../components/ui';
 import { formatCountdown } from '../../domain/dateLabels';
 import type { TripStatus } from '../../domain/trips';
 import { createThemedStyles, SPACING } from '../../theme';
@@ -33,10 +33,11 @@ function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps)
     return phase === 'departed' && !isCancelled ? t('timetable.departed') : null;
   }
   const timingLabel = getTimingLabel();
+  const noticeLabel = trip.noticeIds.length > 0 ? t('notices.worksOnLine') : null;
 
   return (
     <Surface
-      accessibilityLabel={formatSpokenTrip(status, hasDelay, [timingLabel], t)}
+      accessibilityLabel={formatSpokenTrip(status, hasDelay, [timingLabel, noticeLabel], t)}
       style={[styles.card, isNext && styles.nextCard]}
     >
       <TripTimes status={status} />
@@ -59,6 +60,14 @@ function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps)
         </Text>
         {hasDelay && <DelayBadge delay={departureDelay} />}
       </View>
+      {noticeLabel !== null && (
+        <View style={styles.notice}>
+          <Icon name="construct-outline" size={16} color="warning" />
+          <Text variant="label" color="warning" style={styles.direction}>
+            {noticeLabel}
+          </Text>
+        </View>
+      )}
     </Surface>
   );
 }
@@ -86,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
   nextCard: { borderColor: colors.primaryText },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   direction: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   placeholderRow: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -10,6 +10,7 @@ import {
   ErrorView,
   layout,
   PullToRefresh,
+  SCROLL_ANCHOR,
   SectionHeader,
   Text,
   TextButton,
@@ -23,7 +24,7 @@ import { useFreshnessLabel } from '../../hooks/app/useFreshnessLabel';
 import { useRefresh } from '../../hooks/app/useRefresh';
 import { useTimetableQuery } from '../../hooks/timetable/useTimetableQuery';
 import { getErrorCode } from '../../lib/apiError';
-import { SIZES, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { getResultRows, type ResultRow } from './getResultRows';
 import { NextDateButton } from './NextDateButton';
 import { NextDayFooter } from './NextDayFooter';
@@ -31,8 +32,6 @@ import { isSearchErrorCode, SearchErrorView } from './SearchErrorView';
 import { TripCard, TripCardPlaceholder } from './TripCard';
 
 const EARLIER_TRIPS_PAGE_SIZE = 4;
-/** A departed trip leaves the top of the list without moving the rows that the user is reading. */
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: SIZES.touchTarget };
 
 interface TripListProps {
   search: RouteDay;
