@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from peron.alerts.models import AlertKind
 from peron.alerts.notice_rule import build_notice_candidate
 from peron.alerts.schemas import Alert
-from peron.alerts.service import AlertCandidate, build_alert_body, send_alert
+from peron.alerts.service import AlertCandidate, build_alert, build_alert_body, send_alerts
 from peron.alerts.train_rule import build_train_candidate
 from peron.dependencies import CurrentTime, DatabaseSession
 from peron.notices.service import list_notices
@@ -39,7 +39,9 @@ async def emit_alert(body: AlertRequest, session: DatabaseSession, now: CurrentT
         candidate = await _find_train_candidate(session, user.id, body.kind, now)
     if candidate is None:
         raise HTTPException(409, f"the worker has stored nothing yet for kind={body.kind}")
-    return build_alert_body(await send_alert(session, candidate, now))
+    alert = build_alert(candidate, now)
+    await send_alerts(session, [alert])
+    return build_alert_body(alert)
 
 
 async def _find_train_candidate(

@@ -1,12 +1,16 @@
+import asyncio
+import json
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select, update
+from websockets.asyncio.client import connect
 
 from peron.alerts.jobs import delete_expired_alerts, send_train_alerts
 from peron.alerts.models import Alert
 from peron.trains.models import Train, TrainState
 from tests.builders import ZAGREB, create_train
+from tests.servers import WAIT_TIMEOUT_SECONDS, bind_free_port, serve_app
 
 STOPS = {ZAGREB: "06:30", "karlovac": "07:30", "rijeka": "11:00"}
 CANCELLED = {"cancelled": True, "state": TrainState.CANCELLED}
@@ -59,6 +63,21 @@ async def test_delay_alert_describes_the_train(saved_train, run_rule, list_alert
         "destinationName": "Rijeka",
         "delayMin": 11,
     }
+
+
+async def test_alert_is_delivered_on_the_users_socket(
+    app, account, saved_train, run_rule, list_alerts
+):
+    listener, port = bind_free_port()
+    async with serve_app(app, listener), connect(f"ws://127.0.0.1:{port}/ws", proxy=None) as socket:
+        await socket.send(json.dumps({"type": "authenticate", "token": account.token}))
+        await socket.recv()
+
+        await run_rule(delay_min=11)
+        message = json.loads(await asyncio.wait_for(socket.recv(), WAIT_TIMEOUT_SECONDS))
+
+    [alert] = await list_alerts()
+    assert message == {"type": "alert", "alert": alert}
 
 
 @pytest.mark.parametrize(

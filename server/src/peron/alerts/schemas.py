@@ -53,3 +53,10 @@ Alert = Annotated[DelayAlert | CancellationAlert | NoticeAlert, Field(discrimina
 class AlertsResponse(Schema):
     alerts: list[Alert]
     """Oldest first."""
+
+
+class AlertMessage(Schema):
+    """Sent on /ws to each socket that is authenticated as the alert's user."""
+
+    type: Literal["alert"] = "alert"
+    alert: Alert

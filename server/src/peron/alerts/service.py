@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.alerts import schemas
 from peron.alerts.models import Alert, AlertKind
+from peron.events import build_user_event, publish_events
 
 MIN_ITEM_INTERVAL = timedelta(minutes=15)
 EXPIRED_ALERT_RETENTION = timedelta(days=2)
@@ -48,8 +49,8 @@ def build_alert_body(alert: Alert) -> schemas.Alert:
     )
 
 
-async def send_alert(session: AsyncSession, candidate: AlertCandidate, now: datetime) -> Alert:
-    alert = Alert(
+def build_alert(candidate: AlertCandidate, now: datetime) -> Alert:
+    return Alert(
         id=uuid4(),
         user_id=candidate.user_id,
         kind=candidate.kind,
@@ -59,8 +60,18 @@ async def send_alert(session: AsyncSession, candidate: AlertCandidate, now: date
         created_at=now,
         expires_at=candidate.expires_at,
     )
-    session.add(alert)
-    return alert
+
+
+async def send_alerts(session: AsyncSession, alerts: Sequence[Alert]) -> None:
+    """Store `alerts`, and deliver them to their users' open sockets when `session` commits."""
+    session.add_all(alerts)
+    await publish_events(
+        session,
+        (
+            build_user_event(alert.user_id, schemas.AlertMessage(alert=build_alert_body(alert)))
+            for alert in alerts
+        ),
+    )
 
 
 async def send_due_alerts(
@@ -80,10 +91,14 @@ async def send_due_alerts(
     ):
         alerts_by_user[alert.user_id].append(alert)
 
+    new_alerts = []
     for candidate in candidates:
-        sent_alerts = alerts_by_user[candidate.user_id]
-        if not any(candidate.is_blocked_by(alert, now) for alert in sent_alerts):
-            sent_alerts.append(await send_alert(session, candidate, now))
+        user_alerts = alerts_by_user[candidate.user_id]
+        if not any(candidate.is_blocked_by(alert, now) for alert in user_alerts):
+            new_alert = build_alert(candidate, now)
+            user_alerts.append(new_alert)
+            new_alerts.append(new_alert)
+    await send_alerts(session, new_alerts)
 
 
 async def list_pending_alerts(

@@ -5,6 +5,7 @@ from typing import Annotated, Any, Literal
 from pydantic import Field, RootModel
 from pydantic.json_schema import models_json_schema
 
+from peron.alerts.schemas import AlertMessage
 from peron.errors import ErrorCode
 from peron.reports.schemas import ReportHiddenMessage, ReportMessage
 from peron.schemas import Identifier, Schema
@@ -71,6 +72,7 @@ class ServerMessage(RootModel[Any]):
         ReportMessage
         | ReportHiddenMessage
         | StatusMessage
+        | AlertMessage
         | SubscribedMessage
         | AuthenticatedMessage
         | PongMessage
