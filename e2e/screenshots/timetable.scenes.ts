@@ -32,10 +32,7 @@ scene('timetable form', async ({ page, t, capture }) => {
 
 scene('timetable result, online and offline', async ({ page, t, capture }) => {
   await page.goto(RESULT_PATH);
-  await page
-    .getByText(t('delay.direction', { station: '' }))
-    .first()
-    .waitFor();
+  await page.getByText(t('common.updated', { time: '' })).waitFor();
   await capture('timetable-result');
 
   await updateDeviceSettings(page, { isOffline: true });

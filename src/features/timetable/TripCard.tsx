@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md, marginBottom: SPACING.sm },
   nextCard: { borderColor: colors.primaryText },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   placeholderRow: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

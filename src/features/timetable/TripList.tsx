@@ -169,6 +169,6 @@ export function TripList({
 const styles = StyleSheet.create({
   emptyHeader: { paddingBottom: SPACING.lg },
   banner: { marginTop: SPACING.md },
-  toolbar: { minHeight: SPACING.xxl, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  freshness: { flex: 1, textAlign: 'right' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  freshness: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'right' },
 });

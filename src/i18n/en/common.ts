@@ -16,7 +16,7 @@ export const common = {
   offline: "You're offline.",
   offlineSince: "You're offline. Last updated {{time}}.",
   refreshFailed: "Couldn't refresh. Last updated {{time}}.",
-  liveDataUnavailable: 'Live data unavailable. Showing scheduled times.',
+  liveDataUnavailable: 'Live data unavailable. Delays may be missing.',
   offlineTitle: 'This needs a connection',
   offlineMessage: "It isn't saved on your phone yet. It will load as soon as you're back online.",
   errorTitle: "Couldn't load this",

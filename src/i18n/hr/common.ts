@@ -16,7 +16,7 @@ export const common = {
   offline: 'Niste povezani.',
   offlineSince: 'Niste povezani. Ažurirano {{time}}.',
   refreshFailed: 'Osvježavanje nije uspjelo. Ažurirano {{time}}.',
-  liveDataUnavailable: 'Podaci uživo nisu dostupni. Prikazan je vozni red.',
+  liveDataUnavailable: 'Podaci uživo nisu dostupni. Kašnjenja možda nisu prikazana.',
   offlineTitle: 'Potrebna je internetska veza',
   offlineMessage: 'Ovo još nije spremljeno na mobitelu. Učitat će se čim se ponovno povežete.',
   errorTitle: 'Učitavanje nije uspjelo',
