@@ -1,5 +1,6 @@
 """The one process that stands in for every external service."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,6 +14,7 @@ from dev.feeds import router as feeds
 from dev.feeds.gtfs_zip import shift_to_cover_date
 from dev.feeds.simulator import FeedSimulator
 from dev.sample_network.gtfs import build_sample_gtfs
+from dev.sample_reports import seed_reports_periodically
 from dev.settings import DevSettings
 from peron.clock import Clock, get_local_date
 from peron.database import create_engine, create_session_factory
@@ -31,8 +33,10 @@ def create_stand_in_app(settings: DevSettings, clock: Clock) -> FastAPI:
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         engine = create_engine(settings.database_url, pool_size=2)
         app.state.session_factory = create_session_factory(engine)
-        async with mail_sink.serve(settings.smtp_port):
+        async with mail_sink.serve(settings.smtp_port), asyncio.TaskGroup() as group:
+            seeding = group.create_task(seed_reports_periodically(app.state.session_factory, clock))
             yield
+            seeding.cancel()
         await engine.dispose()
 
     app = FastAPI(title="Peron stand-ins", lifespan=manage_resources)

@@ -18,8 +18,9 @@ from peron.scheduling import JobContext
 from peron.settings import ApiSettings, WorkerSettings
 from peron.users.models import AuthProvider, User
 from tests.accounts import Account
-from tests.builders import parse_time
+from tests.builders import create_train, parse_time
 from tests.fakes import FakeClock, FakeFeedServer
+from tests.passengers import advance_trains, confirm_ride, post_report
 
 POSTGRES_URL = os.environ.get("POSTGRES_URL", "postgresql://postgres@localhost:5432")
 
@@ -136,6 +137,27 @@ def create_account(session_factory, api_settings, clock):
 @pytest.fixture
 async def account(create_account):
     return await create_account()
+
+
+@pytest.fixture
+async def running_train(session, job_context):
+    """The default train at 08:10, between Zagreb and Jastrebarsko, without live data."""
+    train = await create_train(session)
+    await advance_trains(job_context, "08:10")
+    return train
+
+
+@pytest.fixture
+async def passenger(client, account, running_train):
+    """`account`, with an active ride on `running_train`."""
+    (await confirm_ride(client, account)).raise_for_status()
+    return account
+
+
+@pytest.fixture
+async def report(client, passenger):
+    """The response body of a report by `passenger`."""
+    return (await post_report(client, passenger)).raise_for_status().json()
 
 
 @pytest.fixture
