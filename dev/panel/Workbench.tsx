@@ -7,6 +7,7 @@ import { createThemedStyles, SPACING } from '../../src/theme';
 import { useAppFonts } from '../../src/theme/useAppFonts';
 import { ConnectivitySection } from './ConnectivitySection';
 import { LocationSection } from './LocationSection';
+import { TrafficSection } from './TrafficSection';
 
 const MIN_WORKBENCH_WIDTH = 800;
 const PHONE_STYLE = {
@@ -34,6 +35,7 @@ export function Workbench(): ReactElement {
         <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
           <Text variant="title">Dev panel</Text>
           <ConnectivitySection />
+          <TrafficSection />
           <LocationSection />
         </ScrollView>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner, Page } from '../components/ui';
 import { getViewState } from '../domain/viewState';
+import { TrainNotices } from '../features/notices/TrainNotices';
 import { StopList } from '../features/trains/StopList';
 import { TrainFallback } from '../features/trains/TrainFallback';
 import { TrainHeader } from '../features/trains/TrainHeader';
@@ -37,6 +38,7 @@ export function TrainDetailScreen({
       <TrainHeader train={train} onBack={navigation.goBack} />
       <View style={styles.toolbar}>
         <ConnectionBanner {...connection} />
+        {train.noticeIds.length > 0 && <TrainNotices noticeIds={train.noticeIds} />}
       </View>
       <StopList
         key={train.tripId}
