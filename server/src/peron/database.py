@@ -1,10 +1,26 @@
 """The declarative base, engines and advisory locks."""
 
+from collections.abc import Collection, Mapping
 from datetime import datetime
 from enum import Enum, IntEnum
+from typing import Any
 
 import sqlalchemy
-from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Executable,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    any_,
+    func,
+    literal,
+    make_url,
+    select,
+)
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,6 +33,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
 
 SessionFactory = async_sessionmaker[AsyncSession]
+RowValues = dict[str, Any]
 
 
 class Base(DeclarativeBase):
@@ -31,7 +48,7 @@ class Base(DeclarativeBase):
     )
     type_annotation_map = {  # noqa: RUF012
         str: Text,
-        list[str]: sqlalchemy.ARRAY(Text),
+        list[str]: ARRAY(Text),
         datetime: DateTime(timezone=True),
         # An enum is stored by value in a VARCHAR(32), so a new member needs no migration.
         Enum: sqlalchemy.Enum(
@@ -53,7 +70,7 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+def create_engine(database_url: str, pool_size: int = 5, **engine_options: Any) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
         pool_size=pool_size,
@@ -61,7 +78,13 @@ def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        **engine_options,
     )
+
+
+def create_read_engine(database_url: str) -> AsyncEngine:
+    """Return an autocommit engine with its own pool, so that reads never wait behind writes."""
+    return create_engine(database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
@@ -71,3 +94,19 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 async def acquire_transaction_lock(session: AsyncSession, lock: AdvisoryLock) -> None:
     """Wait for `lock`, and hold it until the transaction of `session` ends."""
     await session.execute(select(func.pg_advisory_xact_lock(lock.value)))
+
+
+def build_membership_filter(
+    column: SQLColumnExpression[str], values: Collection[str]
+) -> ColumnElement[bool]:
+    """Return `column = ANY(values)`. Unlike IN, it is one parameter for any number of values."""
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[RowValues]:
+    """Return the rows as plain dicts. For hot reads: it skips the ORM and its autoflush."""
+    result = await (await session.connection()).execute(statement, parameters)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]

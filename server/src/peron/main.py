@@ -15,7 +15,7 @@ from peron.auth.oauth.router import router as oauth_router
 from peron.auth.router import router as auth_router
 from peron.body_limit import BodyLimitMiddleware
 from peron.clock import Clock, SystemClock
-from peron.database import create_engine, create_session_factory
+from peron.database import create_engine, create_read_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
 from peron.favourites.router import router as favourites_router
 from peron.logs import configure_logging
@@ -66,15 +66,15 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: ApiSettings = app.state.settings
     engine = create_engine(settings.database_url, settings.database_pool_size)
     app.state.session_factory = create_session_factory(engine)
-    app.state.read_session_factory = create_session_factory(
-        engine.execution_options(isolation_level="AUTOCOMMIT")
-    )
+    read_engine = create_read_engine(settings.database_url)
+    app.state.read_session_factory = create_session_factory(read_engine)
     app.state.event_hub = EventHub()
     try:
         async with app.state.event_hub.run_listener(settings.database_url):
             yield
     finally:
         await engine.dispose()
+        await read_engine.dispose()
 
 
 def create_base_app() -> FastAPI:

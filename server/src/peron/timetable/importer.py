@@ -6,12 +6,12 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import ARRAY, Text, any_, literal, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.clock import get_local_date
-from peron.database import AdvisoryLock, acquire_transaction_lock
+from peron.database import AdvisoryLock, acquire_transaction_lock, build_membership_filter
 from peron.feeds.download import Download
 from peron.feeds.errors import FeedError
 from peron.feeds.gtfs import GtfsFeed, parse_gtfs_feed
@@ -90,7 +90,7 @@ async def load_schedule_hashes(session: AsyncSession, first_date: date) -> dict[
 async def withdraw_trains(session: AsyncSession, trip_ids: list[str]) -> None:
     await session.execute(
         update(Train)
-        .where(Train.trip_id == any_(literal(trip_ids, ARRAY(Text))))
+        .where(build_membership_filter(Train.trip_id, trip_ids))
         .values(withdrawn=True)
         .execution_options(synchronize_session=False)
     )

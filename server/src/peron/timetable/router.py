@@ -1,10 +1,10 @@
 from datetime import date, time
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from peron.dependencies import CurrentTime, ReadSession
-from peron.notices.dependencies import CurrentNoticeMatcher
+from peron.notices.dependencies import get_notice_matcher
 from peron.response_cache import CachedRoute
 from peron.schemas import Identifier
 from peron.timetable import service
@@ -19,7 +19,7 @@ router = APIRouter(tags=["timetable"], route_class=CachedRoute)
 async def search_timetable(
     session: ReadSession,
     now: CurrentTime,
-    notice_matcher: CurrentNoticeMatcher,
+    request: Request,
     from_id: Annotated[Identifier, Query(alias="from")],
     to_id: Annotated[Identifier, Query(alias="to")],
     local_date: Annotated[date, Query(alias="date")],
@@ -32,6 +32,7 @@ async def search_timetable(
     hour, minute, *_ = map(int, time_text.split(":"))
     search = service.TimetableSearch(from_id, to_id, local_date, time(hour, minute))
     response = await service.search_timetable(session, search, now)
+    notice_matcher = await get_notice_matcher(request, session, now)
     for trip in response.trips:
         trip.notice_ids = notice_matcher.find_notice_ids(
             trip.path_station_ids, trip.sched_dep, trip.sched_arr

@@ -1,14 +1,13 @@
 """Timetable search: the direct trains between two stations on one date."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from typing import Any
 
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.clock import get_day_bounds, get_instant, get_local_date
+from peron.database import RowValues, fetch_rows
 from peron.errors import ApiError, ErrorCode
 from peron.stations.models import Station
 from peron.stations.service import SameStationError, StationNotFoundError
@@ -109,19 +108,18 @@ class TimetableSearch:
         }
 
 
-def build_trip(row: Mapping[Any, Any], has_live_values: bool) -> Trip:
-    values = dict(row)
+def build_trip(row: RowValues, has_live_values: bool) -> Trip:
     if not has_live_values:
-        values.update(exp_dep=None, exp_arr=None, live_updated_at=None)
-    return Trip(
-        **values,
+        row.update(exp_dep=None, exp_arr=None, live_updated_at=None)
+    row.update(
+        delay_min=get_delay_minutes(row["sched_dep"], row["exp_dep"]),
+        arrival_delay_min=get_delay_minutes(row["sched_arr"], row["exp_arr"]),
         notice_ids=[],
-        delay_min=get_delay_minutes(values["sched_dep"], values["exp_dep"]),
-        arrival_delay_min=get_delay_minutes(values["sched_arr"], values["exp_arr"]),
     )
+    return Trip.model_validate(row)
 
 
-def is_still_due(row: Mapping[Any, Any], start: datetime, now: datetime) -> bool:
+def is_still_due(row: RowValues, start: datetime, now: datetime) -> bool:
     """Return whether a train scheduled before `start` has not left and can leave after `start`."""
     is_fresh = is_live_value_fresh(row["live_updated_at"], now)
     if row["exp_dep"] is None and row["sched_dep"] > now:
@@ -141,7 +139,7 @@ async def find_direct_trips(
         parameters["earliest_exp_dep"] = start - UNKNOWN_DELAY_GRACE_PERIOD
 
     trips: dict[str, Trip] = {}
-    for row in (await session.execute(DIRECT_TRIPS, parameters)).mappings():
+    for row in await fetch_rows(session, DIRECT_TRIPS, parameters):
         # A train that calls at a station twice matches twice; its first match is listed.
         if row["trip_id"] in trips:
             continue
@@ -173,12 +171,12 @@ async def search_timetable(
         )
 
     station_ids = {"from_id": search.from_id, "to_id": search.to_id}
-    context = (await session.execute(SEARCH_CONTEXT, station_ids)).one()
-    if not context.has_from_station:
+    [context] = await fetch_rows(session, SEARCH_CONTEXT, station_ids)
+    if not context["has_from_station"]:
         raise StationNotFoundError(search.from_id)
-    if not context.has_to_station:
+    if not context["has_to_station"]:
         raise StationNotFoundError(search.to_id)
-    last_date = min(last_date, context.last_service_date or last_date)
+    last_date = min(last_date, context["last_service_date"] or last_date)
     if search.local_date > last_date:
         raise TimetableNotPublishedError(
             f"date={search.local_date} is after the last service date {last_date}"
@@ -188,5 +186,5 @@ async def search_timetable(
     return TimetableResponse(
         trips=trips,
         next_date=None if trips else await find_next_date(session, search, last_date),
-        live_data_available=is_live_feed_fresh(context.feed_updated_at, now),
+        live_data_available=is_live_feed_fresh(context["feed_updated_at"], now),
     )

@@ -6,10 +6,11 @@ from typing import NamedTuple, cast
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import ARRAY, Text, any_, column, delete, literal, select, table, text
+from sqlalchemy import column, delete, select, table, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from peron.database import build_membership_filter
 from peron.timetable.expansion import DatedTrain
 from peron.trains.models import StopTime, Train, TrainState
 
@@ -140,7 +141,7 @@ async def remove_stop_times(
     session: AsyncSession, trains: Sequence[DatedTrain]
 ) -> dict[str, LiveValuesByStation]:
     """Delete the stop times of `trains`, and return the live values of those that had live data."""
-    is_rewritten = StopTime.trip_id == any_(literal([item.trip_id for item in trains], ARRAY(Text)))
+    is_rewritten = build_membership_filter(StopTime.trip_id, [item.trip_id for item in trains])
     rows = await session.execute(
         select(
             Train.trip_id,
@@ -190,4 +191,9 @@ async def write_trains(session: AsyncSession, trains: Sequence[DatedTrain], now:
     stop_time_rows = (row for write in writes for row in build_stop_time_rows(write))
     await copy_rows(session, StopTime.__tablename__, STOP_TIME_COLUMNS, stop_time_rows)
     # Searches and the live step need statistics at once; autovacuum would take up to a minute.
-    await session.execute(text("ANALYZE station, train, stop_time"))
+    await session.execute(
+        text(
+            "ANALYZE station, train (trip_id, run_date, state), "
+            "stop_time (trip_id, station_id, sched_arr, sched_dep)"
+        )
+    )

@@ -3,10 +3,12 @@
 from datetime import datetime, timedelta
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from peron.database import fetch_rows
 from peron.stations.schemas import Station
 from peron.stations.service import get_station
 from peron.trains.freshness import (
@@ -22,6 +24,7 @@ from peron.trains.schemas import BoardResponse, BoardRow
 from peron.trains.service import Destination, Origin
 
 BOARD_DURATION = timedelta(hours=24)
+BOARD_ROWS = TypeAdapter(list[BoardRow])
 
 BoardQuery = Select[*tuple[Any, ...]]
 
@@ -76,16 +79,16 @@ async def find_board_rows(
         "end": now + BOARD_DURATION,
     }
     board_rows = []
-    for row in (await session.execute(query, parameters)).mappings():
-        sched_time, exp_time = row["sched_time"], row["exp_time"]
+    for row in await fetch_rows(session, query, parameters):
         is_fresh = is_live_value_fresh(row["live_updated_at"], now)
-        if get_listing_deadline(sched_time, exp_time, is_fresh) < now:
+        if get_listing_deadline(row["sched_time"], row["exp_time"], is_fresh) < now:
             continue
-        board_row = BoardRow(**row, delay_min=get_delay_minutes(sched_time, exp_time))
-        if not is_fresh and row["live_updated_at"]:
-            board_row.exp_time = board_row.delay_min = board_row.live_updated_at = None
-        board_rows.append(board_row)
-    return sorted(board_rows, key=lambda row: (row.exp_time or row.sched_time).timestamp())
+        if not is_fresh:
+            row.update(exp_time=None, live_updated_at=None)
+        row["delay_min"] = get_delay_minutes(row["sched_time"], row["exp_time"])
+        board_rows.append(row)
+    board_rows.sort(key=lambda row: row["exp_time"] or row["sched_time"])
+    return BOARD_ROWS.validate_python(board_rows)
 
 
 async def get_board(session: AsyncSession, station_id: str, now: datetime) -> BoardResponse:

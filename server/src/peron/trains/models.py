@@ -2,11 +2,14 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import NamedTuple
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, false, true
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from peron.database import Base
 from peron.stations.models import Station
+
+BYTEWISE_TEXT = Text(collation="C")
+"""For the keys of large indexes, which a locale's collation makes much slower to fill."""
 
 
 class TrainCategory(StrEnum):
@@ -36,7 +39,7 @@ class Train(Base):
     __table_args__ = (Index(None, "number", "run_date"),)
 
     # Written by the importer.
-    trip_id: Mapped[str] = mapped_column(primary_key=True)
+    trip_id: Mapped[str] = mapped_column(BYTEWISE_TEXT, primary_key=True)
     """`<run_date>_<number>`; further runs of that number append `_<origin>_<destination>`."""
     number: Mapped[str]
     category: Mapped[TrainCategory]
@@ -86,12 +89,12 @@ class StopTime(Base):
     )
 
     trip_id: Mapped[str] = mapped_column(
-        ForeignKey(Train.trip_id, ondelete="CASCADE"), primary_key=True
+        BYTEWISE_TEXT, ForeignKey(Train.trip_id, ondelete="CASCADE"), primary_key=True
     )
     seq: Mapped[int] = mapped_column(primary_key=True)
     """Zero-based index along the train."""
     # No foreign key: stations are never deleted, and the check would slow an import by a third.
-    station_id: Mapped[str]
+    station_id: Mapped[str] = mapped_column(BYTEWISE_TEXT)
     path_index: Mapped[int]
     """Index of this stop in `Train.path_station_ids`."""
     sched_arr: Mapped[datetime | None]

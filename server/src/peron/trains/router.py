@@ -1,9 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Request
 
 from peron.dependencies import CurrentTime, ReadSession
-from peron.notices.dependencies import CurrentNoticeMatcher
+from peron.notices.dependencies import get_notice_matcher
 from peron.notices.matching import find_train_notice_ids
 from peron.response_cache import CachedRoute
 from peron.schemas import Identifier
@@ -38,12 +38,13 @@ async def get_train(
     trip_id: TripIdPath,
     session: ReadSession,
     now: CurrentTime,
-    notice_matcher: CurrentNoticeMatcher,
+    request: Request,
     from_id: Annotated[Identifier | None, Query(alias="from")] = None,
     to_id: Annotated[Identifier | None, Query(alias="to")] = None,
 ) -> TrainDetail:
     """`from` and `to`, the passenger's stations, narrow `noticeIds` when the train calls there."""
     detail = await service.get_train_detail(session, trip_id, now)
+    notice_matcher = await get_notice_matcher(request, session, now)
     detail.notice_ids = await find_train_notice_ids(session, notice_matcher, detail, from_id, to_id)
     return detail
 

@@ -3,11 +3,12 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from peron.clock import get_day_bounds, get_local_date
+from peron.database import RowValues, fetch_rows
 from peron.errors import ApiError, ErrorCode
 from peron.stations.models import Station
 from peron.trains import schemas
@@ -43,9 +44,11 @@ TRAIN_SUMMARIES = (
     .outerjoin(NextStation, NextStation.id == Train.next_station_id)
     .order_by(func.length(Train.number), Train.number, Train.trip_id)
 )
+TRAIN_SUMMARY = TRAIN_SUMMARIES.where(Train.trip_id == bindparam("trip_id"))
 STOPS = (
     select(StopTime.__table__, Station.name.label("station_name"), Station.lat, Station.lon)
     .join_from(StopTime, Station, Station.id == StopTime.station_id)
+    .where(StopTime.trip_id == bindparam("trip_id"))
     .order_by(StopTime.seq)
 )
 
@@ -72,16 +75,17 @@ def build_train_status(train: Train, now: datetime) -> schemas.TrainStatus:
     return status
 
 
+def build_train_summary(row: RowValues, now: datetime) -> schemas.TrainSummary:
+    if not is_live_value_fresh(row["live_updated_at"], now):
+        row.update(delay_min=None, live_updated_at=None, next_exp_time=None)
+    return schemas.TrainSummary.model_validate(row)
+
+
 async def find_train_summaries(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
 ) -> list[schemas.TrainSummary]:
-    summaries = []
-    for row in (await session.execute(TRAIN_SUMMARIES.where(*conditions))).mappings():
-        summary = schemas.TrainSummary(**row)
-        if not is_live_value_fresh(row["live_updated_at"], now):
-            summary.delay_min = summary.live_updated_at = summary.next_exp_time = None
-        summaries.append(summary)
-    return summaries
+    rows = await fetch_rows(session, TRAIN_SUMMARIES.where(*conditions))
+    return [build_train_summary(row, now) for row in rows]
 
 
 def build_recent_train_filter(now: datetime) -> ColumnElement[bool]:
@@ -128,25 +132,26 @@ async def find_todays_runs(
     return sorted(runs, key=get_rank)
 
 
+def build_stop(row: RowValues, train: schemas.TrainSummary) -> schemas.StopTime:
+    if train.live_updated_at is None:
+        row.update(exp_arr=None, exp_dep=None)
+    if row["sched_arr"]:
+        row["delay_min"] = get_delay_minutes(row["sched_arr"], row["exp_arr"])
+    else:
+        row["delay_min"] = get_delay_minutes(row["sched_dep"], row["exp_dep"])
+    row["cancelled"] |= train.state is TrainState.CANCELLED
+    return schemas.StopTime.model_validate(row)
+
+
 async def get_train_detail(
     session: AsyncSession, trip_id: str, now: datetime
 ) -> schemas.TrainDetail:
-    summaries = await find_train_summaries(session, now, Train.trip_id == trip_id)
-    if not summaries:
+    parameters = {"trip_id": trip_id}
+    train_rows = await fetch_rows(session, TRAIN_SUMMARY, parameters)
+    if not train_rows:
         raise TrainNotFoundError(trip_id)
-    summary = summaries[0]
-
-    stops = []
-    for row in (await session.execute(STOPS.where(StopTime.trip_id == trip_id))).mappings():
-        delay_min = get_delay_minutes(
-            row["sched_arr"] or row["sched_dep"],
-            row["exp_arr"] if row["sched_arr"] else row["exp_dep"],
-        )
-        stop = schemas.StopTime(**row, delay_min=delay_min)
-        stop.cancelled |= summary.state is TrainState.CANCELLED
-        if summary.live_updated_at is None:
-            stop.exp_arr = stop.exp_dep = stop.delay_min = None
-        stops.append(stop)
+    summary = build_train_summary(train_rows[0], now)
+    stops = [build_stop(row, summary) for row in await fetch_rows(session, STOPS, parameters)]
     return schemas.TrainDetail(
         **dict(summary),
         stops=stops,

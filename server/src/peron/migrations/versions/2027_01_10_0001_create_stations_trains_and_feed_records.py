@@ -40,7 +40,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "train",
-        sa.Column("trip_id", sa.Text(), nullable=False),
+        sa.Column("trip_id", sa.Text(collation="C"), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column(
             "category",
@@ -104,9 +104,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_train_run_date"), "train", ["run_date"], unique=False)
     op.create_table(
         "stop_time",
-        sa.Column("trip_id", sa.Text(), nullable=False),
+        sa.Column("trip_id", sa.Text(collation="C"), nullable=False),
         sa.Column("seq", sa.Integer(), nullable=False),
-        sa.Column("station_id", sa.Text(), nullable=False),
+        sa.Column("station_id", sa.Text(collation="C"), nullable=False),
         sa.Column("sched_arr", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sched_dep", sa.DateTime(timezone=True), nullable=True),
         sa.Column("path_index", sa.Integer(), nullable=False),
