@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.peron.trains';
 const NAVY = '#101C36';
@@ -7,8 +8,36 @@ const LOCATION_PURPOSE = {
   hr: 'Peron koristi vašu lokaciju kako bi vas prikazao na karti i potvrdio da ste u vlaku.',
 };
 
+/** Expo's template and libraries declare these, and the app uses none. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+];
+
+/** Expo CLI sets NODE_ENV to production whenever it bundles for a release. */
+function validateReleaseEnvironment(): void {
+  const { NODE_ENV, EXPO_PUBLIC_API_URL: apiUrl = '' } = process.env;
+  const isHttpsUrl = URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:';
+  if (NODE_ENV === 'production' && !isHttpsUrl) {
+    throw new Error(
+      `A release build requires an https:// URL in EXPO_PUBLIC_API_URL, got "${apiUrl}"`,
+    );
+  }
+}
+
+/** expo-notifications adds the push entitlement, but every notification of the app is local. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
 export default function getConfig(): ExpoConfig {
-  return {
+  validateReleaseEnvironment();
+  return withoutPushEntitlement({
     name: 'Peron',
     slug: 'peron',
     scheme: 'peron',
@@ -20,6 +49,7 @@ export default function getConfig(): ExpoConfig {
     ios: { bundleIdentifier: APPLICATION_ID },
     android: {
       package: APPLICATION_ID,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: './assets/logo.png',
         monochromeImage: './assets/logo.png',
@@ -44,5 +74,5 @@ export default function getConfig(): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     ],
-  };
+  });
 }
