@@ -87,3 +87,11 @@ export async function failRequests(
     route.fulfill({ status, json: { code, detail: code } }),
   );
 }
+
+/** Replaces `fields` in the server's responses under `path`. */
+export async function overrideResponse(page: Page, path: string, fields: object): Promise<void> {
+  await page.route(matchApiPath(path), async (route) => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({ json: { ...(await response.json()), ...fields } });
+  });
+}
