@@ -6,7 +6,7 @@ from pathlib import Path
 from pydantic import TypeAdapter
 
 from peron.auth.passwords import hash_password
-from peron.database import create_engine, create_session_factory
+from peron.database import open_standalone_transaction
 from peron.schemas import Schema
 from peron.users.models import AuthProvider, Role, User
 from peron.users.service import find_user_by_email
@@ -38,9 +38,7 @@ async def build_user(login: SeededLogin, now: datetime) -> User:
 
 async def seed_users(database_url: str, now: datetime) -> None:
     """Create each login that has no account; an existing account keeps its changes."""
-    engine = create_engine(database_url)
-    async with create_session_factory(engine).begin() as session:
+    async with open_standalone_transaction(database_url) as session:
         for login in load_logins():
             if await find_user_by_email(session, login.email) is None:
                 session.add(await build_user(login, now))
-    await engine.dispose()

@@ -1,6 +1,7 @@
 """The declarative base, engines and advisory locks."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import AsyncIterator, Collection, Mapping
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import Enum, IntEnum
 from typing import Any
@@ -89,6 +90,17 @@ def create_read_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Open one transaction on an engine of its own, for a command."""
+    engine = create_engine(database_url)
+    try:
+        async with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        await engine.dispose()
 
 
 async def acquire_transaction_lock(session: AsyncSession, lock: AdvisoryLock) -> None:

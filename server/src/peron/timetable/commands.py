@@ -8,7 +8,7 @@ import httpx
 import typer
 
 from peron.clock import Clock
-from peron.database import create_engine, create_session_factory
+from peron.database import open_standalone_transaction
 from peron.feeds.download import GTFS_TIMEOUT_SECONDS, MAX_DOWNLOAD_BYTES, Download, download_feed
 from peron.feeds.errors import FeedError
 from peron.timetable.importer import ImportSummary, import_timetable
@@ -46,10 +46,6 @@ def print_summary(summary: ImportSummary) -> None:
 
 async def import_timetable_source(source: str, database_url: str, clock: Clock) -> None:
     download = await load_feed(source)
-    engine = create_engine(database_url)
-    try:
-        async with create_session_factory(engine).begin() as session:
-            summary = await import_timetable(session, download, clock.now(), typer.echo)
-    finally:
-        await engine.dispose()
+    async with open_standalone_transaction(database_url) as session:
+        summary = await import_timetable(session, download, clock.now(), typer.echo)
     print_summary(summary)
