@@ -1,6 +1,7 @@
 """`python -m dev`: the commands behind `npm run dev`."""
 
 import asyncio
+import logging
 from contextlib import suppress
 from typing import Annotated
 
@@ -49,6 +50,9 @@ def serve_api() -> None:
 def start_worker() -> None:
     """Run the production worker on the simulated feeds."""
     configure_logging()
+    # At the dev poll interval these would log every poll, and each one that an import delays.
+    logging.getLogger("peron.trains.jobs").setLevel(logging.WARNING)
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     with suppress(KeyboardInterrupt):
         asyncio.run(run_worker(build_worker_settings(load_settings(DevSettings)), SystemClock()))
 

@@ -1,7 +1,6 @@
 """Emits the sample network as a GTFS zip whose trains run on any date."""
 
 import csv
-import math
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
@@ -9,6 +8,7 @@ from pathlib import Path
 
 from dev.feeds.gtfs_zip import WEEKDAY_COLUMNS, encode_table, write_zip
 from dev.sample_network.services import JUNCTIONS, MAIN_STATIONS, SERVICES, Service
+from peron.trains.paths import Coordinates, get_distance_meters
 
 MINUTES_PER_DAY = 24 * 60
 INBOUND_OFFSET_MINUTES = 17
@@ -19,8 +19,6 @@ DWELL_MINUTES = 1
 JUNCTION_DWELL_MINUTES = 3
 # Track is longer than the straight line between two stations.
 DETOUR_FACTOR = 1.15
-KM_PER_LATITUDE_DEGREE = 111
-KM_PER_LONGITUDE_DEGREE = 78
 
 AGENCY = {
     "agency_id": "sample",
@@ -33,8 +31,7 @@ AGENCY = {
 @dataclass(frozen=True)
 class SampleStation:
     stop_id: str
-    lat: float
-    lon: float
+    coordinates: Coordinates
 
 
 @dataclass(frozen=True)
@@ -69,7 +66,9 @@ def build_sample_gtfs() -> bytes:
 def _load_stations() -> dict[str, SampleStation]:
     with Path(__file__).with_name("stations.csv").open(encoding="utf-8") as file:
         return {
-            row["name"]: SampleStation(f"stop-{index}", float(row["lat"]), float(row["lon"]))
+            row["name"]: SampleStation(
+                f"stop-{index}", Coordinates(float(row["lat"]), float(row["lon"]))
+            )
             for index, row in enumerate(csv.DictReader(file))
         }
 
@@ -87,8 +86,8 @@ def _build_stop_row(name: str, station: SampleStation) -> dict[str, object]:
     return {
         "stop_id": station.stop_id,
         "stop_name": name,
-        "stop_lat": station.lat,
-        "stop_lon": station.lon,
+        "stop_lat": station.coordinates.lat,
+        "stop_lon": station.coordinates.lon,
     }
 
 
@@ -155,10 +154,7 @@ def _schedule_stops(
 
 
 def _get_track_length_km(start: SampleStation, end: SampleStation) -> float:
-    return DETOUR_FACTOR * math.hypot(
-        (end.lat - start.lat) * KM_PER_LATITUDE_DEGREE,
-        (end.lon - start.lon) * KM_PER_LONGITUDE_DEGREE,
-    )
+    return DETOUR_FACTOR * get_distance_meters(start.coordinates, end.coordinates) / 1000
 
 
 def _format_time(minutes: int) -> str:
