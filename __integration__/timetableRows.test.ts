@@ -1,5 +1,5 @@
-import { buildTrip, delayTrip } from '../../../../dev/fakeApi/timetableRoutes';
-import { getResultRows } from '../getResultRows';
+import { buildTrip, delayTrip } from '../dev/fakeApi/timetableRoutes';
+import { getResultRows } from '../src/features/timetable/getResultRows';
 
 const TODAY = '2026-10-27';
 
