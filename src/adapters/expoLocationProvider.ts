@@ -23,7 +23,8 @@ function toPermission(response: LocationPermissionResponse): LocationPermission 
 function getCurrentPosition(): Promise<Coordinates | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    getCurrentPositionAsync({ accuracy: Accuracy.High })
+    // The Map polls, so Android's dialog about location services would return every 30 s.
+    getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false })
       .then(({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }))
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));

@@ -1,5 +1,8 @@
+import type { TFunction } from 'i18next';
+
 import type { Schema } from '../lib/apiTypes';
-import { type Delay, getDelay } from './delay';
+import { type Delay, formatSpokenDelay, getDelay } from './delay';
+import { formatTime } from './time';
 
 export type Train = Schema<'TrainSummary'>;
 export type TrainDetail = Schema<'TrainDetail'>;
@@ -17,4 +20,29 @@ export function getNextStopTime(train: Train, delay: Delay): string | null {
 /** Before departure and after arrival, a missing live value is normal and needs no badge. */
 export function hasDelayBadge(train: Train, delay: Delay): boolean {
   return delay !== 'unknown' || train.state === 'running';
+}
+
+/** Returns "Train 745" or "Bus 7800". */
+export function formatTrainName(train: Pick<Train, 'number' | 'category'>, t: TFunction): string {
+  return t(train.category === 'bus' ? 'trains.busTitle' : 'trains.trainTitle', {
+    number: train.number,
+  });
+}
+
+/** Returns the train's state in one line, such as "Next stop Ivanić Grad at 16:25". */
+export function formatTrainState(train: Train, delay: Delay, t: TFunction): string {
+  if (train.state === 'finished') return t('trains.finished');
+  return t(`trains.state.${train.state}`, {
+    station: train.nextStationName,
+    time: formatTime(getNextStopTime(train, delay) ?? train.schedDep),
+  });
+}
+
+/** Returns what a screen reader speaks for a train: "Train 745 to Vukovar, 25 minutes late". */
+export function formatSpokenTrain(train: Train, delay: Delay, t: TFunction): string {
+  const name = t(train.category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
+    number: train.number,
+    destination: train.destinationName,
+  });
+  return hasDelayBadge(train, delay) ? `${name}, ${formatSpokenDelay(delay, t)}` : name;
 }

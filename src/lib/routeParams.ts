@@ -17,6 +17,7 @@ export type StationsStackParams = {
 
 export type TabParams = {
   Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
+  Trains: undefined;
   Stations: NavigatorScreenParams<StationsStackParams> | undefined;
 };
 

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/ui';
 import type { TabParams } from '../lib/routeParams';
+import { TrainsScreen } from '../screens/TrainsScreen';
 import { FONT_FAMILIES, TYPOGRAPHY, useTheme } from '../theme';
 import { StationsNavigator } from './StationsNavigator';
 import { TimetableNavigator } from './TimetableNavigator';
@@ -58,6 +59,11 @@ export function TabNavigator(): ReactElement {
         name="Timetable"
         component={TimetableNavigator}
         options={getTabOptions(t('common.tabs.timetable'), 'time-outline', 'time')}
+      />
+      <Tab.Screen
+        name="Trains"
+        component={TrainsScreen}
+        options={getTabOptions(t('common.tabs.trains'), 'train-outline', 'train')}
       />
       <Tab.Screen
         name="Stations"

@@ -16,6 +16,7 @@ export const linking: LinkingOptions<RootStackParams> = {
               TimetableResult: 'timetable/:fromStationId/:toStationId',
             },
           },
+          Trains: 'trains',
           Stations: {
             initialRouteName: 'StationSearch',
             screens: { StationSearch: 'stations', StationBoard: 'stations/:stationId' },

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DelayBadge } from '../../components/train/DelayBadge';
+import { ReportCount } from '../../components/train/ReportCount';
 import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
 import { Icon, LoadingPlaceholder, PlaceholderBar, Surface, Text } from '../../components/ui';
 import { formatCountdown } from '../../domain/dateLabels';
@@ -12,15 +14,24 @@ import { formatSpokenTrip } from './formatSpokenTrip';
 import { TripTimes } from './TripTimes';
 
 interface TripCardProps extends TripStatus {
+  fromStationId: string;
+  toStationId: string;
   /** Live delays exist only for today; other days show no delay badge. */
   isToday: boolean;
   /** Set on the next train only. */
   minutesToDeparture: number | null;
 }
 
-function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps): ReactElement {
+function TripCardView({
+  fromStationId,
+  toStationId,
+  isToday,
+  minutesToDeparture,
+  ...status
+}: TripCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { trip, phase, departureDelay } = status;
   const isCancelled = departureDelay === 'cancelled';
   const isNext = minutesToDeparture !== null;
@@ -34,10 +45,20 @@ function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps)
   }
   const timingLabel = getTimingLabel();
   const noticeLabel = trip.noticeIds.length > 0 ? t('notices.worksOnLine') : null;
+  const reportLabel =
+    trip.reportCount > 0 ? t('trains.reportCount', { count: trip.reportCount }) : null;
 
   return (
     <Surface
-      accessibilityLabel={formatSpokenTrip(status, hasDelay, [timingLabel, noticeLabel], t)}
+      accessibilityLabel={formatSpokenTrip(
+        status,
+        hasDelay,
+        [timingLabel, noticeLabel, reportLabel],
+        t,
+      )}
+      onPress={() =>
+        navigation.navigate('TrainDetail', { tripId: trip.tripId, fromStationId, toStationId })
+      }
       style={[styles.card, isNext && styles.nextCard]}
     >
       <TripTimes status={status} />
@@ -58,6 +79,7 @@ function TripCardView({ isToday, minutesToDeparture, ...status }: TripCardProps)
           )}
           {t('delay.direction', { station: trip.destinationName })}
         </Text>
+        <ReportCount count={trip.reportCount} />
         {hasDelay && <DelayBadge delay={departureDelay} />}
       </View>
       {noticeLabel !== null && (

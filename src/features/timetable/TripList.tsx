@@ -82,6 +82,8 @@ export function TripList({
         return (
           <TripCard
             {...row.status}
+            fromStationId={search.fromStationId}
+            toStationId={search.toStationId}
             isToday={row.isToday}
             minutesToDeparture={row.minutesToDeparture}
           />

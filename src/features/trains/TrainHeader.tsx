@@ -10,6 +10,7 @@ import { formatDate } from '../../domain/dateLabels';
 import { type Delay, formatSpokenDelay } from '../../domain/delay';
 import { formatTime } from '../../domain/time';
 import {
+  formatTrainName,
   getNextStopTime,
   getTrainDelay,
   hasDelayBadge,
@@ -63,9 +64,7 @@ export function TrainHeader({ train, onBack, actions }: TrainHeaderProps): React
   const title = (
     <>
       <Text role="heading" variant="heading" color="headerText">
-        {t(train.category === 'bus' ? 'trains.busTitle' : 'trains.trainTitle', {
-          number: train.number,
-        })}
+        {formatTrainName(train, t)}
       </Text>
       <Text variant="label" color="headerMutedText">
         {t(`delay.category.${train.category}`)} · {formatDate(train.runDate, 'medium')}
