@@ -6,6 +6,11 @@ import structlog
 from structlog.typing import Processor
 
 
+def filter_socket_access_lines(record: logging.LogRecord) -> bool:
+    """uvicorn writes the access lines of WebSockets, with client addresses, to its error log."""
+    return record.levelno > logging.INFO or '"WebSocket ' not in record.getMessage()
+
+
 def configure_logging() -> None:
     shared_processors: list[Processor] = [
         structlog.stdlib.add_log_level,
@@ -30,10 +35,11 @@ def configure_logging() -> None:
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
 
-    for logger_name in ("apscheduler", "httpx"):
+    for logger_name in ("apscheduler", "httpx", "httpx2"):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
     uvicorn_logger = logging.getLogger("uvicorn")
     uvicorn_logger.handlers.clear()
     uvicorn_logger.propagate = True
     # Access log lines hold client addresses and OAuth codes.
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(filter_socket_access_lines)

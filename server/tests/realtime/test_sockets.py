@@ -1,10 +1,12 @@
 import asyncio
+import logging
 
 import pytest
 from sqlalchemy import text
 from websockets.exceptions import InvalidStatus
 
 from peron.events import Event, build_train_event, build_user_event, get_train_topic, publish_events
+from peron.logs import filter_socket_access_lines
 from peron.realtime import hub
 from peron.realtime.connection import MAX_MESSAGE_BYTES, MAX_SUBSCRIPTIONS
 from peron.realtime.schemas import ErrorMessage, PongMessage
@@ -231,6 +233,15 @@ async def test_handshake_is_refused_without_a_listener(open_socket, session, mon
 
     with pytest.raises(InvalidStatus):
         await open_socket()
+
+
+async def test_log_filter_omits_the_client_address(open_socket, caplog):
+    caplog.set_level(logging.INFO, "uvicorn.error")
+
+    await open_socket()
+
+    records = [record for record in caplog.records if "127.0.0.1" in record.getMessage()]
+    assert [filter_socket_access_lines(record) for record in records] == [False]
 
 
 def test_openapi_document_has_the_message_schemas(socket_app):

@@ -8,7 +8,9 @@ from passlib.context import CryptContext
 
 # Twice the cost of the OWASP minimum. One lane keeps a hash on one core, and 20 queued logins
 # still finish within the 10 s request timeout of the app.
-_hasher = CryptContext(schemes=["argon2"], argon2__memory_cost=46 * 1024, argon2__rounds=2, argon2__parallelism=1)
+_hasher = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=46 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
 # A hash takes 46 MB, so a single thread bounds the memory of a burst of logins.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
