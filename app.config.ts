@@ -7,6 +7,8 @@ const LOCATION_PURPOSE = {
   en: 'Peron uses your location to show you on the map and to confirm that you are on a train.',
   hr: 'Peron koristi vašu lokaciju kako bi vas prikazao na karti i potvrdio da ste u vlaku.',
 };
+/** Google's SDK crashes without a key. With an invalid one, it only loads no tiles. */
+const MISSING_MAPS_API_KEY = 'missing';
 
 /** Expo's template and libraries declare these, and the app uses none. */
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -69,6 +71,13 @@ export default function getConfig(): ExpoConfig {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
+        },
+      ],
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY || MISSING_MAPS_API_KEY,
+          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY || MISSING_MAPS_API_KEY,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

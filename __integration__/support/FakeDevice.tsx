@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../dev/fakeApi/createFakeBackend';
 import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeMap } from './FakeMap';
 
 /** A phone and the backend that it talks to. It outlives an app restart, as AsyncStorage does. */
 export class FakeDevice {
@@ -9,6 +10,7 @@ export class FakeDevice {
   /** The props of the open date or time picker. */
   pickerProps = null;
   location = new FakeLocationProvider();
+  map = new FakeMap();
   secureItems = new Map<string, string>();
   private networkListeners = new Set<(isOnline: boolean) => void>();
 
@@ -28,6 +30,7 @@ export class FakeDevice {
       setItem: async (key, value) => void this.secureItems.set(key, value),
       removeItem: async (key) => void this.secureItems.delete(key),
     },
+    MapView: this.map.View,
     DateTimePicker: (props) => {
       this.pickerProps = props;
       return null;

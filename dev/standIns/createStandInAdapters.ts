@@ -2,6 +2,7 @@ import type { Adapters } from '../../src/services/device/adapters';
 import { API_URL } from '../addresses';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { cookieSecureStorage } from './cookieSecureStorage';
+import { CroatiaMapView } from './map/CroatiaMapView';
 import { simulatedLocationProvider } from './simulatedLocation';
 import { createSimulatedNetworkMonitor, fetchUnlessOffline } from './simulatedNetwork';
 
@@ -12,5 +13,6 @@ export function createStandInAdapters(): Adapters {
     networkMonitor: createSimulatedNetworkMonitor(API_URL),
     secureStorage: cookieSecureStorage,
     DateTimePicker: BrowserDateTimePicker,
+    MapView: CroatiaMapView,
   };
 }

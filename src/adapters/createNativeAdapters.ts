@@ -1,5 +1,6 @@
 import type { Adapters } from '../services/device/adapters';
 import { expoLocationProvider } from './expoLocationProvider';
+import { GoogleMapView } from './map/GoogleMapView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { createNetInfoMonitor } from './netInfoMonitor';
@@ -11,5 +12,6 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     networkMonitor: createNetInfoMonitor(apiUrl),
     secureStorage: nativeSecureStorage,
     DateTimePicker: NativeDateTimePicker,
+    MapView: GoogleMapView,
   };
 }

@@ -18,6 +18,7 @@ export type StationsStackParams = {
 export type TabParams = {
   Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
   Trains: undefined;
+  Map: undefined;
   Stations: NavigatorScreenParams<StationsStackParams> | undefined;
 };
 

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/ui';
 import type { TabParams } from '../lib/routeParams';
+import { MapScreen } from '../screens/MapScreen';
 import { TrainsScreen } from '../screens/TrainsScreen';
 import { FONT_FAMILIES, TYPOGRAPHY, useTheme } from '../theme';
 import { StationsNavigator } from './StationsNavigator';
@@ -64,6 +65,11 @@ export function TabNavigator(): ReactElement {
         name="Trains"
         component={TrainsScreen}
         options={getTabOptions(t('common.tabs.trains'), 'train-outline', 'train')}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={getTabOptions(t('common.tabs.map'), 'map-outline', 'map')}
       />
       <Tab.Screen
         name="Stations"

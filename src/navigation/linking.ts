@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootStackParams> = {
             },
           },
           Trains: 'trains',
+          Map: 'map',
           Stations: {
             initialRouteName: 'StationSearch',
             screens: { StationSearch: 'stations', StationBoard: 'stations/:stationId' },

@@ -1,3 +1,4 @@
+export * from './mapTokens';
 export * from './tokens';
 export * from './useTheme';
 export * from './useIsCompactLayout';

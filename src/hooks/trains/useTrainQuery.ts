@@ -1,7 +1,7 @@
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { TrainDetail } from '../../domain/trains';
-import type { RootStackParams } from '../../lib/routeParams';
+import type { PassengerStations } from '../../domain/trainStops';
 import { getResponseData } from '../../services/api/client';
 import { useServices } from '../../services/context';
 import { useLiveQueryOptions } from '../app/useLiveQueryOptions';
@@ -11,20 +11,26 @@ export function getTrainQueryKey(tripId: string): QueryKey {
   return ['train', tripId];
 }
 
-/** The passenger's stations narrow `noticeIds` to the section between them. */
+/**
+ * The passenger's stations narrow `noticeIds` to the section between them. A null `tripId` sends
+ * no request.
+ */
 export function useTrainQuery({
   tripId,
   fromStationId: from,
   toStationId: to,
-}: RootStackParams['TrainDetail']): UseQueryResult<TrainDetail> {
+}: PassengerStations & { tripId: string | null }): UseQueryResult<TrainDetail> {
   const { api } = useServices();
   return useQuery({
     ...useLiveQueryOptions(),
-    queryKey: [...getTrainQueryKey(tripId), { from, to }],
-    queryFn: () =>
-      getResponseData(
-        api.GET('/trains/{tripId}', { params: { path: { tripId }, query: { from, to } } }),
-      ),
+    queryKey: [...getTrainQueryKey(tripId ?? ''), { from, to }],
+    queryFn:
+      tripId === null
+        ? skipToken
+        : () =>
+            getResponseData(
+              api.GET('/trains/{tripId}', { params: { path: { tripId }, query: { from, to } } }),
+            ),
     meta: { isPersisted: true },
   });
 }

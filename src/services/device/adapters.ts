@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ApiClientOptions } from '../api/client';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocationProvider } from './location';
+import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureStorage } from './secureStorage';
 
@@ -13,4 +14,5 @@ export interface Adapters {
   networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
 }
