@@ -1,1 +1,26 @@
-export const favourites = {};
+export const favourites = {
+  route: {
+    save: 'Save route',
+    isSaved: 'Saved. Remove route',
+    saved: 'Route saved',
+    removed: 'Route removed',
+    limitReached: 'You can save up to {{limit}} routes. Remove one to add another.',
+    name: '{{from}} to {{to}}',
+  },
+  train: {
+    save: 'Save train',
+    isSaved: 'Saved. Remove train',
+    saved: 'Train saved',
+    removed: 'Train removed',
+    limitReached: 'You can save up to {{limit}} trains. Remove one to add another.',
+    name: 'Train {{number}}',
+  },
+  saved: 'Saved',
+  queued: "{{message}}. It will sync when you're back online.",
+  refused: "Couldn't save “{{name}}”. {{reason}}",
+  undo: 'Undo',
+  savedRoutes: 'Saved routes',
+  remove: 'Remove {{name}}',
+  alerts: { route: 'Alerts for new notices', train: 'Alerts for delays and cancellations' },
+  spokenAlerts: 'Alerts for {{name}}',
+};
