@@ -1,8 +1,10 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { Favourite } from '../../domain/favourites';
+import { PERSONAL_QUERY_KEY } from '../session';
 import { type ApiClient, getResponseData } from './client';
 
+const FAILED_LOAD_RETRY_INTERVAL_MS = 15_000;
 const ROUTE_PATH = '/me/favourites/routes/{from}/{to}';
 const TRAIN_PATH = '/me/favourites/trains/{number}';
 
@@ -15,7 +17,7 @@ async function fetchFavourites(api: ApiClient): Promise<Favourite[]> {
 }
 
 export function getFavouritesQueryKey(userId: string | undefined): unknown[] {
-  return ['me', userId, 'favourites'];
+  return [...PERSONAL_QUERY_KEY, userId, 'favourites'];
 }
 
 /** The query holds the favourites that the server has confirmed, without the queued edits. */
@@ -27,6 +29,8 @@ export function getFavouritesQueryOptions(
     queryKey: getFavouritesQueryKey(userId),
     queryFn: () => fetchFavourites(api),
     enabled: userId !== undefined,
+    // Queued edits wait for the first load, so a failed one is repeated.
+    refetchInterval: ({ state }) => (state.data ? false : FAILED_LOAD_RETRY_INTERVAL_MS),
     meta: { isPersisted: true },
   };
 }
