@@ -1,9 +1,12 @@
 import { applyFavouriteEdit, type Favourite, findFavourite } from '../domain/favourites';
-import { getErrorCode, isClientError } from '../lib/apiError';
+import { type ErrorCode, getErrorCode, isClientError } from '../lib/apiError';
 import { deleteFavourite, getFavouritesQueryKey, putFavourite } from '../services/api/favourites';
 import type { Services } from '../services/context';
 import type { AppStore } from '.';
 import { dequeueFavouriteEdit, type QueuedEdit, selectFavouriteEdits } from './favouriteEditsSlice';
+
+/** These 4xx responses say nothing about the edit itself. `unknown` is a proxy's response. */
+const TEMPORARY_ERROR_CODES: ErrorCode[] = ['unauthorized', 'too_many_requests', 'unknown'];
 
 export type RefusalListener = (edit: QueuedEdit, error: unknown) => void;
 
@@ -15,10 +18,8 @@ export interface FavouriteSync {
   flush(onRefused: RefusalListener): Promise<void>;
 }
 
-/** `unknown` is a response from a proxy, which says nothing about the edit itself. */
 function isRefusal(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return isClientError(error) && code !== 'unauthorized' && code !== 'unknown';
+  return isClientError(error) && !TEMPORARY_ERROR_CODES.includes(getErrorCode(error));
 }
 
 export function createFavouriteSync(

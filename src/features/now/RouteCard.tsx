@@ -26,7 +26,7 @@ function formatDayLabel(status: TripStatus, today: string, t: TFunction): string
 }
 
 function getNotes(
-  { departures, cancellations, noticeIds }: RouteDepartures,
+  { departures, cancellations }: RouteDepartures,
   lastDayState: ViewState<unknown>,
   t: TFunction,
 ): CardNoteProps[] {
@@ -40,8 +40,8 @@ function getNotes(
     const message = t('now.cancelledDepartures', { times });
     notes.push({ icon: 'close-circle', color: 'danger', message });
   }
-  if (noticeIds.length > 0) {
-    notes.push({ icon: 'construct-outline', color: 'warning', message: t('now.worksOnLine') });
+  if (departures.some(({ trip }) => trip.noticeIds.length > 0)) {
+    notes.push({ icon: 'construct-outline', color: 'warning', message: t('notices.worksOnLine') });
   }
   return notes;
 }
@@ -111,7 +111,7 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.sm, paddingVertical: SPACING.md + SPACING.xxs },
+  card: { gap: SPACING.sm, paddingVertical: 14 },
   cells: { flexDirection: 'row', gap: SPACING.sm },
   cell: { flex: 1 },
   laterCell: { paddingLeft: SPACING.md, borderLeftWidth: 1, borderColor: colors.border },

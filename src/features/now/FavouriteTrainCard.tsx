@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DelayBadge } from '../../components/train/DelayBadge';
+import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
+import { TrainProgress } from '../../components/train/TrainProgress';
+import { LoadingPlaceholder, Surface, Text } from '../../components/ui';
+import { type Delay, formatSpokenDelay } from '../../domain/delay';
+import { formatTime } from '../../domain/time';
+import { getNextStopTime, getTrainDelay, hasDelayBadge, type Train } from '../../domain/trains';
+import type { TodaysRun } from '../../hooks/favourites/useTodaysRuns';
+import { SPACING } from '../../theme';
+import { FavouriteTitle } from '../favourites/FavouriteTitle';
+import { formatFavouriteName } from '../favourites/formatFavouriteName';
+import { CardNote } from './CardNote';
+import { getFailureNote } from './getFailureNote';
+
+function formatRunStatus(run: Train, delay: Delay, t: TFunction): string {
+  if (run.state === 'finished') return t('trains.finished');
+  return t(`now.run.${run.state}`, {
+    station: run.nextStationName ?? run.originName,
+    time: formatTime(getNextStopTime(run, delay) ?? run.schedDep),
+  });
+}
+
+function RunCardView({ run, delay }: { run: Train; delay: Delay }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasDelay = hasDelayBadge(run, delay);
+  const status = formatRunStatus(run, delay, t);
+  const spokenParts = [
+    t(run.category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
+      number: run.number,
+      destination: run.destinationName,
+    }),
+    hasDelay && formatSpokenDelay(delay, t),
+    status,
+  ];
+  return (
+    <Surface
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('TrainDetail', { tripId: run.tripId })}
+      style={styles.card}
+    >
+      <View style={styles.titleRow}>
+        <TrainNumberBadge number={run.number} category={run.category} />
+        <Text weight="medium" style={styles.direction}>
+          {t('delay.direction', { station: run.destinationName })}
+        </Text>
+        {hasDelay && <DelayBadge delay={delay} />}
+      </View>
+      {run.state === 'running' && <TrainProgress progress={run.progress} />}
+      <Text variant="label" color="secondaryText">
+        {status}
+      </Text>
+    </Surface>
+  );
+}
+
+const RunCard = memo(RunCardView);
+
+/** A saved train number with today's run, which opens Train Detail. */
+export function FavouriteTrainCard({
+  result: { train, state },
+  now,
+}: {
+  result: TodaysRun;
+  now: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (state.kind === 'loading') return <LoadingPlaceholder cardCount={1} />;
+  if (state.kind === 'ready' && state.data) {
+    return <RunCard run={state.data} delay={getTrainDelay(state.data, now)} />;
+  }
+  const note = getFailureNote(state, t) ?? {
+    icon: 'moon-outline',
+    message: t('now.trainNotRunning'),
+  };
+  return (
+    <Surface
+      accessibilityLabel={`${formatFavouriteName(train, t)}. ${note.message}`}
+      style={styles.card}
+    >
+      <FavouriteTitle favourite={train} />
+      <CardNote {...note} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: 14 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});
