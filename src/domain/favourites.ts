@@ -64,3 +64,26 @@ export function exceedsFavouriteLimit(
   const sameKindCount = favourites.filter(({ kind }) => kind === favourite.kind).length;
   return sameKindCount >= MAX_FAVOURITES_PER_KIND && !findFavourite(favourites, favourite);
 }
+
+/** Alerts start turned off, because turning one on asks for the notification permission. */
+export function createFavouriteRoute(
+  from: { id: string; name: string },
+  to: { id: string; name: string },
+): FavouriteRoute {
+  return {
+    kind: 'route',
+    fromStationId: from.id,
+    fromStationName: from.name,
+    toStationId: to.id,
+    toStationName: to.name,
+    alertsOn: false,
+  };
+}
+
+export function createFavouriteTrain(train: {
+  number: string;
+  destinationName: string;
+}): FavouriteTrain {
+  const { number: trainNumber, destinationName } = train;
+  return { kind: 'train', trainNumber, destinationName, alertsOn: false };
+}
