@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner, HeroScrollView, layout, PullToRefresh, Text } from '../components/ui';
+import { getDate } from '../domain/time';
 import { combineSnapshots, getViewState } from '../domain/viewState';
 import { FavouriteSections } from '../features/now/FavouriteSections';
 import { FavouritesFallback } from '../features/now/FavouritesFallback';
@@ -25,7 +26,7 @@ export function NowScreen(): ReactElement {
   const isSignedIn = useCurrentUser() !== null;
   const { favourites, routes, trains, query: favouritesQuery } = useFavourites();
   const routeResults = useNextDepartures(routes, now);
-  const trainResults = useTodaysRuns(trains, now);
+  const trainResults = useTodaysRuns(trains, getDate(now));
   const noticesQuery = useNoticesQuery();
   const noticesState = getViewState(noticesQuery);
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderButton } from '../../components/ui';
+import { HeaderButton, IconButton } from '../../components/ui';
 import { type Favourite, findFavourite } from '../../domain/favourites';
 import { useFavourites } from '../../hooks/favourites/useFavourites';
+import { useIsCompactLayout } from '../../theme';
 import { useFavouriteActions } from './useFavouriteActions';
 
 /** The header's "Save route" or "Save train". Once saved, it removes the favourite. */
@@ -11,20 +12,22 @@ export function SaveFavouriteButton({ favourite }: { favourite: Favourite }): Re
   const { t } = useTranslation();
   const { saveFavourite, removeFavourite } = useFavouriteActions();
   const savedFavourite = findFavourite(useFavourites().favourites, favourite);
+  const isCompact = useIsCompactLayout();
+  const saveLabel = t(`favourites.${favourite.kind}.save`);
 
-  return savedFavourite ? (
-    <HeaderButton
-      icon="star"
-      iconColor="headerWarning"
-      label={t('favourites.saved')}
-      accessibilityLabel={t(`favourites.${favourite.kind}.isSaved`)}
-      onPress={() => removeFavourite(savedFavourite)}
-    />
-  ) : (
-    <HeaderButton
-      icon="star-outline"
-      label={t(`favourites.${favourite.kind}.save`)}
-      onPress={() => saveFavourite(favourite)}
-    />
-  );
+  const props = savedFavourite
+    ? ({
+        icon: 'star',
+        iconColor: 'headerWarning',
+        accessibilityLabel: t(`favourites.${favourite.kind}.isSaved`),
+        onPress: () => removeFavourite(savedFavourite),
+      } as const)
+    : ({
+        icon: 'star-outline',
+        accessibilityLabel: saveLabel,
+        onPress: () => saveFavourite(favourite),
+      } as const);
+
+  if (isCompact) return <IconButton variant="header" {...props} />;
+  return <HeaderButton label={savedFavourite ? t('favourites.saved') : saveLabel} {...props} />;
 }

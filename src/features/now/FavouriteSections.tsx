@@ -6,7 +6,7 @@ import { SectionHeader } from '../../components/ui';
 import { getFavouriteKey } from '../../domain/favourites';
 import { getDate } from '../../domain/time';
 import type { RouteDepartures } from '../../hooks/favourites/useNextDepartures';
-import type { TodaysRun } from '../../hooks/favourites/useTodaysRuns';
+import type { TodaysRuns } from '../../hooks/favourites/useTodaysRuns';
 import { SPACING } from '../../theme';
 import { FavouriteEditCard } from '../favourites/FavouriteEditCard';
 import { FavouriteTrainCard } from './FavouriteTrainCard';
@@ -14,7 +14,7 @@ import { RouteCard } from './RouteCard';
 
 interface FavouriteSectionsProps {
   routeResults: RouteDepartures[];
-  trainResults: TodaysRun[];
+  trainResults: TodaysRuns[];
   now: number;
 }
 

@@ -11,7 +11,8 @@ import { LoadingPlaceholder, Surface, Text } from '../../components/ui';
 import { type Delay, formatSpokenDelay } from '../../domain/delay';
 import { formatTime } from '../../domain/time';
 import { getNextStopTime, getTrainDelay, hasDelayBadge, type Train } from '../../domain/trains';
-import type { TodaysRun } from '../../hooks/favourites/useTodaysRuns';
+import { getViewState } from '../../domain/viewState';
+import type { TodaysRuns } from '../../hooks/favourites/useTodaysRuns';
 import { SPACING } from '../../theme';
 import { FavouriteTitle } from '../favourites/FavouriteTitle';
 import { formatFavouriteName } from '../favourites/formatFavouriteName';
@@ -64,17 +65,18 @@ const RunCard = memo(RunCardView);
 
 /** A saved train number with today's run, which opens Train Detail. */
 export function FavouriteTrainCard({
-  result: { train, state },
+  result: { train, query },
   now,
 }: {
-  result: TodaysRun;
+  result: TodaysRuns;
   now: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const state = getViewState(query);
+  const run = query.data?.trains[0];
+  if (run) return <RunCard run={run} delay={getTrainDelay(run, now)} />;
   if (state.kind === 'loading') return <LoadingPlaceholder cardCount={1} />;
-  if (state.kind === 'ready' && state.data) {
-    return <RunCard run={state.data} delay={getTrainDelay(state.data, now)} />;
-  }
+
   const note = getFailureNote(state, t) ?? {
     icon: 'moon-outline',
     message: t('now.trainNotRunning'),
