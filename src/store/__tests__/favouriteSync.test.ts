@@ -9,6 +9,7 @@ import { enqueueFavouriteEdit, selectFavouriteEdits } from '../favouriteEditsSli
 import { createFavouriteSync } from '../favouriteSync';
 
 const SEED = 20261027;
+const STORAGE_WRITE_TIME_MS = 20;
 const USER_IDS = ['ana', 'marko'];
 const REFUSED_TRAIN_NUMBER = 'refused';
 
@@ -73,11 +74,10 @@ class Simulation {
   };
 
   async restart() {
-    await this.runtime?.persistor.flush();
-    await jest.advanceTimersByTimeAsync(1);
+    await jest.advanceTimersByTimeAsync(STORAGE_WRITE_TIME_MS);
     this.runtime = createRuntime('http://api.test', { ...this.device.adapters, fetch: this.fetch });
     this.sync = createFavouriteSync(this.runtime.store, this.runtime.services);
-    await jest.advanceTimersByTimeAsync(1);
+    await jest.advanceTimersByTimeAsync(STORAGE_WRITE_TIME_MS);
   }
 
   /** Without a sign-out, as after a 401. */
@@ -122,7 +122,7 @@ class Simulation {
       await this.switchAccount(userId);
       await this.flush([]);
     }
-    await this.runtime.persistor.flush();
+    await jest.advanceTimersByTimeAsync(STORAGE_WRITE_TIME_MS);
     jest.clearAllTimers();
   }
 }
