@@ -20,7 +20,8 @@ const ROUTE_PATH = '/me/favourites/routes/{from}/{to}';
 const SAVED_BUTTON = 'Saved. Remove route';
 const ROUTE_CARD = /^Karlovac to Rijeka\./;
 
-const getServerRoutes = (userId = USER_ID) => device.backend.favourites.getFavourites(userId).routes;
+const getServerRoutes = (userId = USER_ID) =>
+  device.backend.favourites.getFavourites(userId).routes;
 const getSaveRequests = () => device.backend.api.getRequests('put', ROUTE_PATH);
 const addServerRoute = (alertsOn = false) =>
   device.backend.favourites.saveRoute(USER_ID, 'karlovac', 'rijeka', alertsOn);
@@ -192,7 +193,9 @@ describe('edit queue', () => {
 
     await setOnline(true);
 
-    expect(screen.getByText(/^Couldn't save “Karlovac to Rijeka”\. .* 50 routes/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Couldn't save “Karlovac to Rijeka”\. .* 50 routes/),
+    ).toBeOnTheScreen();
     expect(getServerRoutes()).toMatchObject([{ fromStationId: 'rijeka' }]);
   });
 

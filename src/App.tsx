@@ -10,6 +10,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { createRuntime } from './createRuntime';
+import { FavouritesSync } from './features/favourites/FavouritesSync';
 import { useLanguage } from './hooks/app/useLanguage';
 import { useQueryLifecycle } from './hooks/app/useQueryLifecycle';
 import { i18n } from './i18n';
@@ -40,6 +41,7 @@ function AppContent(): ReactElement | null {
       <OverlayProvider>
         <ToastProvider>
           <RootNavigator />
+          <FavouritesSync />
         </ToastProvider>
       </OverlayProvider>
     </ErrorBoundary>

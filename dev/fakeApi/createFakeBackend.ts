@@ -1,6 +1,7 @@
 import { addAuthRoutes, type FakeAuth } from './authRoutes';
 import { addBoardRoutes, type FakeBoard } from './boardRoutes';
 import { FakeApi } from './FakeApi';
+import { addFavouriteRoutes, type FakeFavourites } from './favouriteRoutes';
 import { addNoticeRoutes, type FakeNotices } from './noticeRoutes';
 import { addTimetableRoutes, type FakeTimetable } from './timetableRoutes';
 import { addTrainRoutes, type FakeTrains } from './trainRoutes';
@@ -9,6 +10,7 @@ import { addTrainRoutes, type FakeTrains } from './trainRoutes';
 export interface FakeBackend {
   api: FakeApi;
   auth: FakeAuth;
+  favourites: FakeFavourites;
   board: FakeBoard;
   notices: FakeNotices;
   timetable: FakeTimetable;
@@ -21,6 +23,7 @@ export function createFakeBackend(): FakeBackend {
   return {
     api,
     auth,
+    favourites: addFavouriteRoutes(api, auth),
     board: addBoardRoutes(api),
     notices: addNoticeRoutes(api),
     timetable: addTimetableRoutes(api),

@@ -24,7 +24,10 @@ function getCurrentDetail(
     const isSevere = notices.some(
       ({ id, severity }) => severity === 'severe' && affectingIds.includes(id),
     );
-    return { kind: isSevere ? 'disruptionOnRoutes' : 'worksOnRoutes', count: affectedRoutes.length };
+    return {
+      kind: isSevere ? 'disruptionOnRoutes' : 'worksOnRoutes',
+      count: affectedRoutes.length,
+    };
   }
   if (trafficStatus === 'normal') return { kind: 'noDisruptions' };
   if (routes.length > 0 && !routes.includes(null)) return { kind: 'routesUnaffected' };

@@ -22,6 +22,17 @@ export function getViewState<Data>(query: QuerySnapshot<Data>): ViewState<Data> 
   return { kind: 'loading' };
 }
 
+/** Describes several queries on one screen: the oldest data's time, and the first failure. */
+export function combineSnapshots(queries: QuerySnapshot<unknown>[]): QuerySnapshot<never> {
+  const updateTimes = queries.map((query) => query.dataUpdatedAt).filter((time) => time > 0);
+  return {
+    data: undefined,
+    dataUpdatedAt: updateTimes.length > 0 ? Math.min(...updateTimes) : 0,
+    error: queries.find(({ error }) => error && !isClientError(error))?.error ?? null,
+    failureReason: queries.map((query) => query.failureReason).find(isConnectionError) ?? null,
+  };
+}
+
 export type ConnectionState = 'connected' | 'offline' | 'refreshFailed' | 'liveDataUnavailable';
 
 export function getConnectionState(

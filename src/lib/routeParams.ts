@@ -16,6 +16,7 @@ export type StationsStackParams = {
 };
 
 export type TabParams = {
+  Now: undefined;
   Timetable: NavigatorScreenParams<TimetableStackParams> | undefined;
   Trains: undefined;
   Map: undefined;

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import type { TabParams } from '../lib/routeParams';
 import { MapScreen } from '../screens/MapScreen';
+import { NowScreen } from '../screens/NowScreen';
 import { TrainsScreen } from '../screens/TrainsScreen';
 import { FONT_FAMILIES, TYPOGRAPHY, useTheme } from '../theme';
 import { StationsNavigator } from './StationsNavigator';
@@ -56,6 +57,11 @@ export function TabNavigator(): ReactElement {
         },
       }}
     >
+      <Tab.Screen
+        name="Now"
+        component={NowScreen}
+        options={getTabOptions(t('common.tabs.now'), 'pulse-outline', 'pulse')}
+      />
       <Tab.Screen
         name="Timetable"
         component={TimetableNavigator}

@@ -9,6 +9,7 @@ export const linking: LinkingOptions<RootStackParams> = {
     screens: {
       Tabs: {
         screens: {
+          Now: '',
           Timetable: {
             initialRouteName: 'TimetableForm',
             screens: {

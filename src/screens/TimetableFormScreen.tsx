@@ -5,10 +5,12 @@ import { View } from 'react-native';
 
 import { HeroScrollView, layout, PageHeader } from '../components/ui';
 import { getDate } from '../domain/time';
+import { SavedRoutes } from '../features/favourites/SavedRoutes';
 import type { Departure } from '../features/timetable/DepartureFields';
 import { RecentSearches } from '../features/timetable/RecentSearches';
 import { SearchForm } from '../features/timetable/SearchForm';
 import { useNow } from '../hooks/app/useNow';
+import { useFavourites } from '../hooks/favourites/useFavourites';
 import { useStationsQuery } from '../hooks/stations/useStationsQuery';
 import type { TimetableStackParams } from '../lib/routeParams';
 import { useAppDispatch } from '../store';
@@ -23,6 +25,7 @@ export function TimetableFormScreen({
   const [{ date, time }, setDeparture] = useState<Departure>({});
   // A chosen date that is no longer in the future follows today.
   const departure = { date: date !== undefined && date > today ? date : undefined, time };
+  const savedRoutes = useFavourites().routes;
   // Loads the station list before the picker needs it.
   useStationsQuery();
 
@@ -41,6 +44,12 @@ export function TimetableFormScreen({
         <SearchForm departure={departure} onDepartureChange={setDeparture} onSubmit={openResult} />
       </PageHeader>
       <View style={layout.content}>
+        <SavedRoutes
+          routes={savedRoutes}
+          onSelect={({ fromStationId, toStationId }) =>
+            navigation.navigate('TimetableResult', { fromStationId, toStationId, ...departure })
+          }
+        />
         <RecentSearches onSelect={openResult} />
       </View>
     </HeroScrollView>

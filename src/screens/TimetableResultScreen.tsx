@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton, layout, Page, PageHeader, Text } from '../components/ui';
+import { createFavouriteRoute } from '../domain/favourites';
 import { getDate } from '../domain/time';
 import { parseSearchTime, validateSearch } from '../domain/timetableSearch';
+import { SaveFavouriteButton } from '../features/favourites/SaveFavouriteButton';
 import { DateStrip } from '../features/timetable/DateStrip';
 import { SearchErrorView } from '../features/timetable/SearchErrorView';
 import { TripList } from '../features/timetable/TripList';
@@ -42,14 +44,19 @@ export function TimetableResultScreen({
         variant="hero"
         onBack={openForm}
         actions={
-          <IconButton
-            variant="header"
-            icon="swap-vertical"
-            accessibilityLabel={t('timetable.swap')}
-            onPress={() =>
-              navigation.setParams({ fromStationId: toStationId, toStationId: fromStationId })
-            }
-          />
+          <>
+            <IconButton
+              variant="header"
+              icon="swap-vertical"
+              accessibilityLabel={t('timetable.swap')}
+              onPress={() =>
+                navigation.setParams({ fromStationId: toStationId, toStationId: fromStationId })
+              }
+            />
+            {fromStation && toStation && fromStationId !== toStationId && (
+              <SaveFavouriteButton favourite={createFavouriteRoute(fromStation, toStation)} />
+            )}
+          </>
         }
       >
         <View accessible role="heading">

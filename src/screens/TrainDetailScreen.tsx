@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner, Page } from '../components/ui';
+import { createFavouriteTrain } from '../domain/favourites';
 import { getViewState } from '../domain/viewState';
 import { TrainNotices } from '../features/notices/TrainNotices';
+import { SaveFavouriteButton } from '../features/favourites/SaveFavouriteButton';
 import { StopList } from '../features/trains/StopList';
 import { TrainFallback } from '../features/trains/TrainFallback';
 import { TrainHeader } from '../features/trains/TrainHeader';
@@ -35,7 +37,11 @@ export function TrainDetailScreen({
 
   return (
     <Page>
-      <TrainHeader train={train} onBack={navigation.goBack} />
+      <TrainHeader
+        train={train}
+        onBack={navigation.goBack}
+        actions={<SaveFavouriteButton favourite={createFavouriteTrain(train)} />}
+      />
       <View style={styles.toolbar}>
         <ConnectionBanner {...connection} />
         {train.noticeIds.length > 0 && <TrainNotices noticeIds={train.noticeIds} />}

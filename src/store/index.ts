@@ -2,11 +2,13 @@ import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/to
 import { useDispatch, useSelector } from 'react-redux';
 import { PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
 
+import { favouriteEditsReducer } from './favouriteEditsSlice';
 import { preferencesReducer } from './preferencesSlice';
 import { searchReducer } from './searchSlice';
 import { sessionReducer } from './sessionSlice';
 
 const rootReducer = combineReducers({
+  favouriteEdits: favouriteEditsReducer,
   preferences: preferencesReducer,
   search: searchReducer,
   session: sessionReducer,

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { DelayBadge } from '../../components/train/DelayBadge';
-import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
+import { TrainDirection } from '../../components/train/TrainDirection';
 import { TrainProgress } from '../../components/train/TrainProgress';
 import { LoadingPlaceholder, Surface, Text } from '../../components/ui';
 import { type Delay, formatSpokenDelay } from '../../domain/delay';
@@ -13,7 +12,6 @@ import { formatTime } from '../../domain/time';
 import { getNextStopTime, getTrainDelay, hasDelayBadge, type Train } from '../../domain/trains';
 import { getViewState } from '../../domain/viewState';
 import type { TodaysRuns } from '../../hooks/favourites/useTodaysRuns';
-import { SPACING } from '../../theme';
 import { FavouriteTitle } from '../favourites/FavouriteTitle';
 import { formatFavouriteName } from '../favourites/formatFavouriteName';
 import { CardNote } from './CardNote';
@@ -46,13 +44,7 @@ function RunCardView({ run, delay }: { run: Train; delay: Delay }): ReactElement
       onPress={() => navigation.navigate('TrainDetail', { tripId: run.tripId })}
       style={styles.card}
     >
-      <View style={styles.titleRow}>
-        <TrainNumberBadge number={run.number} category={run.category} />
-        <Text weight="medium" style={styles.direction}>
-          {t('delay.direction', { station: run.destinationName })}
-        </Text>
-        {hasDelay && <DelayBadge delay={delay} />}
-      </View>
+      <TrainDirection train={run} delay={delay} />
       {run.state === 'running' && <TrainProgress progress={run.progress} />}
       <Text variant="label" color="secondaryText">
         {status}
@@ -94,6 +86,4 @@ export function FavouriteTrainCard({
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 14 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -38,7 +38,12 @@ export function NoFavouritesCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.gutter, alignItems: 'center', gap: SPACING.sm, padding: SPACING.gutter },
+  card: {
+    marginTop: SPACING.gutter,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.gutter,
+  },
   title: { maxWidth: 200, marginTop: SPACING.sm },
   button: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

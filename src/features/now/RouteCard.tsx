@@ -94,10 +94,7 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
       {cells.length > 0 && (
         <View style={styles.cells}>
           {cells.map((cell, index) => (
-            <View
-              key={cell.key}
-              style={[styles.cell, index > 0 && styles.laterCell]}
-            >
+            <View key={cell.key} style={[styles.cell, index > 0 && styles.laterCell]}>
               {cell}
             </View>
           ))}

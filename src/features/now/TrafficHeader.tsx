@@ -4,15 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Icon,
-  IconButton,
-  type IconName,
-  layout,
-  PageHeader,
-  Text,
-  Touchable,
-} from '../../components/ui';
+import { Icon, type IconName, layout, PageHeader, Text, Touchable } from '../../components/ui';
 import { formatDateTime } from '../../domain/dateLabels';
 import {
   getTrafficSummary,
@@ -79,14 +71,6 @@ export function TrafficHeader(props: TrafficHeaderProps): ReactElement {
         <Text variant="heading" role="heading" color="headerText">
           {t('common.appName')}
         </Text>
-      }
-      actions={
-        <IconButton
-          variant="header"
-          icon="person-outline"
-          accessibilityLabel={t('now.profile')}
-          onPress={() => navigation.navigate('Profile')}
-        />
       }
     >
       <Touchable

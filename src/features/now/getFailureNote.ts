@@ -11,6 +11,8 @@ export function getFailureNote(state: ViewState<unknown>, t: TFunction): CardNot
     return { icon: 'cloud-offline-outline', message: t('now.needsConnection') };
   }
   if (state.kind !== 'error') return null;
-  const message = isClientError(state.error) ? getErrorMessage(state.error, t) : t('now.loadFailed');
+  const message = isClientError(state.error)
+    ? getErrorMessage(state.error, t)
+    : t('now.loadFailed');
   return { icon: 'alert-circle-outline', message };
 }

@@ -29,12 +29,19 @@ export function getTimetableQueryOptions(
 }
 
 /** Only today has live delays, so only today is polled. An invalid search sends no request. */
-export function useTimetableQuery(search: RouteDay, today: string): UseQueryResult<Timetable> {
+export function useTimetableQueryOptions(
+  today: string,
+): (search: RouteDay) => UseQueryOptions<Timetable> {
   const { api } = useServices();
   const { enabled, refetchInterval } = useLiveQueryOptions();
-  return useQuery({
+  return (search) => ({
     ...getTimetableQueryOptions(api, search),
     ...(search.date === today ? { refetchInterval } : { staleTime: SCHEDULE_STALE_TIME_MS }),
     enabled: enabled && validateSearch(search, today) === null,
   });
+}
+
+export function useTimetableQuery(search: RouteDay, today: string): UseQueryResult<Timetable> {
+  const getOptions = useTimetableQueryOptions(today);
+  return useQuery(getOptions(search));
 }

@@ -14,10 +14,10 @@ export const now = {
   cancelledDepartures: 'Cancelled: {{times}}',
   trainNotRunning: 'Train not running today',
   run: {
- scheduled: 'Departs {{station}} at {{time}}',
- running: 'Next stop {{station}} at {{time}}',
- cancelled: 'Was due to leave {{station}} at {{time}}',
-},
+    scheduled: 'Departs {{station}} at {{time}}',
+    running: 'Next stop {{station}} at {{time}}',
+    cancelled: 'Was due to leave {{station}} at {{time}}',
+  },
   seeAll: 'See all',
   traffic: {
     normal: 'Traffic is normal',
@@ -25,7 +25,7 @@ export const now = {
     severe: 'Severe disruption',
     unknown: 'Traffic status unknown',
     checking: 'Checking traffic…',
- loading: 'Loading the official notices',
+    loading: 'Loading the official notices',
     unread: 'Official notices are not available yet',
     offline: 'Notices need a connection',
     error: "Couldn't load the notices",

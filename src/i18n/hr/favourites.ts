@@ -21,6 +21,9 @@ export const favourites = {
   undo: 'Poništi',
   savedRoutes: 'Spremljene rute',
   remove: 'Ukloni: {{name}}',
-  alerts: { route: 'Upozorenja o novim obavijestima', train: 'Upozorenja o kašnjenju i otkazivanju' },
+  alerts: {
+    route: 'Upozorenja o novim obavijestima',
+    train: 'Upozorenja o kašnjenju i otkazivanju',
+  },
   spokenAlerts: 'Upozorenja: {{name}}',
 };

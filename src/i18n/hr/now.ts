@@ -14,10 +14,10 @@ export const now = {
   cancelledDepartures: 'Otkazano: {{times}}',
   trainNotRunning: 'Vlak danas ne vozi',
   run: {
- scheduled: 'Polazak u {{time}}, {{station}}',
- running: 'Sljedeća stanica {{station}} u {{time}}',
- cancelled: 'Trebao je krenuti u {{time}}, {{station}}',
-},
+    scheduled: 'Polazak u {{time}}, {{station}}',
+    running: 'Sljedeća stanica {{station}} u {{time}}',
+    cancelled: 'Trebao je krenuti u {{time}}, {{station}}',
+  },
   seeAll: 'Prikaži sve',
   traffic: {
     normal: 'Promet teče redovito',
@@ -25,7 +25,7 @@ export const now = {
     severe: 'Veliki poremećaji',
     unknown: 'Stanje nije poznato',
     checking: 'Provjera prometa…',
- loading: 'Učitavanje službenih obavijesti',
+    loading: 'Učitavanje službenih obavijesti',
     unread: 'Službene obavijesti još nisu dostupne',
     offline: 'Za obavijesti je potrebna internetska veza',
     error: 'Učitavanje obavijesti nije uspjelo',

@@ -198,5 +198,7 @@ it('reports each refused edit once', () =>
     await simulation.run(steps);
 
     const edits = Object.values(simulation.editsByUserId).flat();
-    expect(simulation.refusalCount).toBe(edits.filter((edit) => !isAccepted(edit.favourite)).length);
+    expect(simulation.refusalCount).toBe(
+      edits.filter((edit) => !isAccepted(edit.favourite)).length,
+    );
   }));
