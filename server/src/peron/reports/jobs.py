@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from peron.clock import get_local_date
 from peron.database import AdvisoryLock, acquire_transaction_lock
@@ -9,7 +9,7 @@ from peron.reports.models import Report
 from peron.rides.models import Ride
 from peron.scheduling import JobContext
 from peron.trains.models import Train
-from peron.trains.service import PAST_DAY_COUNT
+from peron.trains.service import PAST_DAY_COUNT, delete_trains
 
 logger = structlog.get_logger()
 
@@ -19,13 +19,10 @@ async def prune_past_trains(context: JobContext) -> None:
     first_kept_date = get_local_date(context.clock.now()) - timedelta(days=PAST_DAY_COUNT)
     async with context.session_factory.begin() as session:
         await acquire_transaction_lock(session, AdvisoryLock.TRAIN_WRITES)
-        trip_ids = await session.scalars(
-            delete(Train)
-            .where(
-                Train.run_date < first_kept_date,
-                ~select(Ride).where(Ride.trip_id == Train.trip_id).exists(),
-                ~select(Report).where(Report.trip_id == Train.trip_id).exists(),
-            )
-            .returning(Train.trip_id)
+        train_count = await delete_trains(
+            session,
+            Train.run_date < first_kept_date,
+            ~select(Ride).where(Ride.trip_id == Train.trip_id).exists(),
+            ~select(Report).where(Report.trip_id == Train.trip_id).exists(),
         )
-    logger.info("past_trains_pruned", train_count=len(trip_ids.all()))
+    logger.info("past_trains_pruned", train_count=train_count)

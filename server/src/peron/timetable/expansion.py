@@ -29,7 +29,8 @@ class TripSchedule:
 
     @cached_property
     def schedule_hash(self) -> str:
-        values = (self.trip.trip_id, self.trip.stop_times, self.path, self.category.value)
+        stop_times = [tuple(stop_time) for stop_time in self.trip.stop_times]
+        values = (self.trip.trip_id, stop_times, self.path, self.category.value)
         return hashlib.sha256(repr(values).encode()).hexdigest()[:32]
 
 

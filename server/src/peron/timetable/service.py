@@ -2,8 +2,9 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from functools import cached_property
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.clock import get_day_bounds, get_instant, get_local_date
@@ -31,12 +32,12 @@ departure = StopTime.__table__.alias("departure")
 arrival = StopTime.__table__.alias("arrival")
 
 # The statements are built once: building one costs more than PostgreSQL needs to run it.
-SEARCH_CONTEXT = select(
+search_context = select(
     exists().where(Station.id == bindparam("from_id")).label("has_from_station"),
     exists().where(Station.id == bindparam("to_id")).label("has_to_station"),
     select(TimetableFeed.last_service_date).scalar_subquery().label("last_service_date"),
     LIVE_FEED_UPDATED_AT.scalar_subquery().label("feed_updated_at"),
-)
+).subquery()
 DIRECT_TRIPS = (
     select(
         Train.trip_id,
@@ -74,9 +75,15 @@ DIRECT_TRIPS = (
         arrival.c.seq > departure.c.seq,
         ~Train.withdrawn,
     )
-    .order_by(departure.c.sched_dep, arrival.c.sched_arr, Train.trip_id)
 )
-FIRST_DEPARTURE = DIRECT_TRIPS.with_only_columns(func.min(departure.c.sched_dep)).order_by(None)
+trip_rows = DIRECT_TRIPS.subquery()
+# One round trip: every row holds the context, and a search without trips has one row.
+SEARCH = (
+    select(search_context, trip_rows)
+    .outerjoin_from(search_context, trip_rows, true())
+    .order_by(trip_rows.c.sched_dep, trip_rows.c.sched_arr, trip_rows.c.trip_id)
+)
+FIRST_DEPARTURE = DIRECT_TRIPS.with_only_columns(func.min(departure.c.sched_dep))
 
 
 class DateOutOfRangeError(ApiError):
@@ -95,6 +102,10 @@ class TimetableSearch:
     to_id: str
     local_date: date
     local_time: time = time.min
+
+    @cached_property
+    def start(self) -> datetime:
+        return get_instant(self.local_date, self.local_time)
 
     def build_parameters(self, start: datetime, end: datetime) -> dict[str, object]:
         """Return the parameters of `DIRECT_TRIPS` for scheduled departures in [start, end)."""
@@ -127,23 +138,25 @@ def is_still_due(row: RowValues, start: datetime, now: datetime) -> bool:
     return get_listing_deadline(row["sched_dep"], row["exp_dep"], is_fresh) >= max(start, now)
 
 
-async def find_direct_trips(
+async def fetch_search_rows(
     session: AsyncSession, search: TimetableSearch, now: datetime
-) -> list[Trip]:
-    is_today = search.local_date == get_local_date(now)
-    start = get_instant(search.local_date, search.local_time)
+) -> list[RowValues]:
     _, day_end = get_day_bounds(search.local_date)
-    parameters = search.build_parameters(start, day_end)
-    if is_today:
-        parameters["earliest_sched_dep"] = start - MAX_DELAY
-        parameters["earliest_exp_dep"] = start - UNKNOWN_DELAY_GRACE_PERIOD
+    parameters = search.build_parameters(search.start, day_end)
+    if search.local_date == get_local_date(now):
+        parameters["earliest_sched_dep"] = search.start - MAX_DELAY
+        parameters["earliest_exp_dep"] = search.start - UNKNOWN_DELAY_GRACE_PERIOD
+    return await fetch_rows(session, SEARCH, parameters)
 
+
+def build_trips(rows: list[RowValues], search: TimetableSearch, now: datetime) -> list[Trip]:
+    is_today = search.local_date == get_local_date(now)
     trips: dict[str, Trip] = {}
-    for row in await fetch_rows(session, DIRECT_TRIPS, parameters):
+    for row in rows:
         # A train that calls at a station twice matches twice; its first match is listed.
-        if row["trip_id"] in trips:
+        if row["trip_id"] is None or row["trip_id"] in trips:
             continue
-        if row["sched_dep"] >= start or is_still_due(row, start, now):
+        if row["sched_dep"] >= search.start or is_still_due(row, search.start, now):
             has_live_values = is_today and is_live_value_fresh(row["live_updated_at"], now)
             trips[row["trip_id"]] = build_trip(row, has_live_values)
     return list(trips.values())
@@ -170,8 +183,8 @@ async def search_timetable(
             f"date={search.local_date} is outside the range {today}..{last_date}"
         )
 
-    station_ids = {"from_id": search.from_id, "to_id": search.to_id}
-    [context] = await fetch_rows(session, SEARCH_CONTEXT, station_ids)
+    rows = await fetch_search_rows(session, search, now)
+    context = rows[0]
     if not context["has_from_station"]:
         raise StationNotFoundError(search.from_id)
     if not context["has_to_station"]:
@@ -182,7 +195,7 @@ async def search_timetable(
             f"date={search.local_date} is after the last service date {last_date}"
         )
 
-    trips = await find_direct_trips(session, search, now)
+    trips = build_trips(rows, search, now)
     return TimetableResponse(
         trips=trips,
         next_date=None if trips else await find_next_date(session, search, last_date),

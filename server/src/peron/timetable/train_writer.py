@@ -150,7 +150,7 @@ async def remove_stop_times(
             StopTime.exp_dep,
             StopTime.cancelled,
         )
-        .join_from(StopTime, Train)
+        .join_from(StopTime, Train, Train.trip_id == StopTime.trip_id)
         .where(is_rewritten, Train.live_updated_at.is_not(None))
     )
     live_values: dict[str, LiveValuesByStation] = {}

@@ -50,7 +50,7 @@ def build_board_query(
             StopTime.track,
             (Train.cancelled | StopTime.cancelled).label("cancelled"),
         )
-        .join_from(StopTime, Train)
+        .join_from(StopTime, Train, Train.trip_id == StopTime.trip_id)
         .join(Origin, Origin.id == Train.origin_id)
         .join(Destination, Destination.id == Train.destination_id)
         .where(

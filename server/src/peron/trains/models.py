@@ -88,12 +88,11 @@ class StopTime(Base):
         Index(None, "station_id", "sched_arr"),
     )
 
-    trip_id: Mapped[str] = mapped_column(
-        BYTEWISE_TEXT, ForeignKey(Train.trip_id, ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign keys: their checks would add a third to the time of an import. Stations are never
+    # deleted, and `delete_trains` removes a train together with its stop times.
+    trip_id: Mapped[str] = mapped_column(BYTEWISE_TEXT, primary_key=True)
     seq: Mapped[int] = mapped_column(primary_key=True)
     """Zero-based index along the train."""
-    # No foreign key: stations are never deleted, and the check would slow an import by a third.
     station_id: Mapped[str] = mapped_column(BYTEWISE_TEXT)
     path_index: Mapped[int]
     """Index of this stop in `Train.path_station_ids`."""

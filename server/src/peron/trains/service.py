@@ -3,12 +3,12 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from peron.clock import get_day_bounds, get_local_date
-from peron.database import RowValues, fetch_rows
+from peron.database import RowValues, build_membership_filter, fetch_rows
 from peron.errors import ApiError, ErrorCode
 from peron.stations.models import Station
 from peron.trains import schemas
@@ -66,6 +66,16 @@ async def get_train(session: AsyncSession, trip_id: str) -> Train:
     if train is None:
         raise TrainNotFoundError(trip_id)
     return train
+
+
+async def delete_trains(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    """Delete the matching trains with their stop times, and return how many there were."""
+    deleted = await session.scalars(delete(Train).where(*conditions).returning(Train.trip_id))
+    trip_ids = deleted.all()
+    await session.execute(
+        delete(StopTime).where(build_membership_filter(StopTime.trip_id, trip_ids))
+    )
+    return len(trip_ids)
 
 
 def build_train_status(train: Train, now: datetime) -> schemas.TrainStatus:

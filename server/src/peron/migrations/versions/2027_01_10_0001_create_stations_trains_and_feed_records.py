@@ -119,9 +119,6 @@ def upgrade() -> None:
         sa.Column("exp_dep", sa.DateTime(timezone=True), nullable=True),
         sa.Column("passed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("cancelled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["trip_id"], ["train.trip_id"], name=op.f("fk_stop_time_trip_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("trip_id", "seq", name=op.f("pk_stop_time")),
     )
     op.create_index(
