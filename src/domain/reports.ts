@@ -64,3 +64,8 @@ export function upsertReport(reports: Report[], report: Schema<'Report'> | Repor
     ...removeReport(reports, report.id),
   ].sort((first, second) => toTimestamp(second.createdAt) - toTimestamp(first.createdAt));
 }
+
+/** Returns "2:05". */
+export function formatWaitTime(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

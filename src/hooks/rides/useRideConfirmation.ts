@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { getResponseData } from '../../services/api/client';
+import { useServices } from '../../services/context';
+import { playConfirmationHaptic } from '../../services/haptics';
+import { useIsForeground } from '../app/useIsForeground';
+import { useIsOnline } from '../app/useIsOnline';
+import { useCurrentUser } from '../auth/useCurrentUser';
+import { useSetActiveRide } from './useActiveRide';
+
+/** How an attempt ended, unless the request failed. */
+type Outcome = 'confirmed' | 'denied' | 'blocked' | 'approximate' | 'noPosition';
+
+export type RideConfirmationState =
+  | { kind: Outcome | 'locating' | 'offline' | 'signedOut' }
+  | { kind: 'failed'; error: Error };
+
+const PERMISSION_OUTCOMES: (Outcome | undefined)[] = ['denied', 'blocked', 'approximate'];
+
+export interface RideConfirmation {
+  state: RideConfirmationState;
+  retry: () => void;
+}
+
+/** Confirms a ride on `tripId` as soon as the user is signed in and online. */
+export function useRideConfirmation(tripId: string): RideConfirmation {
+  const { api, adapters } = useServices();
+  const { locationProvider } = adapters;
+  const isSignedIn = useCurrentUser() !== null;
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const setActiveRide = useSetActiveRide();
+
+  async function confirmRide(): Promise<Outcome> {
+    const permission = await locationProvider.requestPermission();
+    if (permission !== 'granted') return permission;
+    const position = await locationProvider.getCurrentPosition();
+    if (!position) return 'noPosition';
+    const ride = await getResponseData(api.POST('/rides', { body: { tripId, ...position } }));
+    void setActiveRide(ride);
+    playConfirmationHaptic();
+    return 'confirmed';
+  }
+
+  const { mutate, data: outcome, error, isPending } = useMutation({ mutationFn: confirmRide });
+
+  const startAttempt = useEffectEvent(() => {
+    if (outcome !== 'confirmed' && !isPending) mutate();
+  });
+  useEffect(() => {
+    if (isSignedIn && isOnline) startAttempt();
+  }, [isSignedIn, isOnline]);
+
+  // Reads the permission without a prompt: on Android a prompt is itself a return to the foreground.
+  const resumeAfterSettings = useEffectEvent(async () => {
+    if (!PERMISSION_OUTCOMES.includes(outcome)) return;
+    if ((await locationProvider.getPermission()) === 'granted') mutate();
+  });
+  useEffect(() => {
+    if (isForeground) void resumeAfterSettings();
+  }, [isForeground]);
+
+  function getState(): RideConfirmationState {
+    if (outcome === 'confirmed') return { kind: outcome };
+    if (!isOnline) return { kind: 'offline' };
+    if (!isSignedIn) return { kind: 'signedOut' };
+    return error ? { kind: 'failed', error } : { kind: outcome ?? 'locating' };
+  }
+
+  return { state: getState(), retry: () => mutate() };
+}
