@@ -22,12 +22,12 @@ export function RideConfirmActions({
 }: RideConfirmActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { locationProvider } = useServices().adapters;
+  const { location } = useServices().adapters;
   const isOnline = useIsOnline();
 
   const settingsProps = {
     label: t('rides.openSettings'),
-    onPress: () => void locationProvider.openSettings(),
+    onPress: () => void location.openSettings(),
   };
 
   function renderButtons(): ReactElement {

@@ -26,16 +26,16 @@ export interface RideConfirmation {
 /** Confirms a ride on `tripId` as soon as the user is signed in and online. */
 export function useRideConfirmation(tripId: string): RideConfirmation {
   const { api, adapters } = useServices();
-  const { locationProvider } = adapters;
+  const { location } = adapters;
   const isSignedIn = useCurrentUser() !== null;
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const setActiveRide = useSetActiveRide();
 
   async function confirmRide(): Promise<Outcome> {
-    const permission = await locationProvider.requestPermission();
+    const permission = await location.requestPermission();
     if (permission !== 'granted') return permission;
-    const position = await locationProvider.getCurrentPosition();
+    const position = await location.getCurrentPosition();
     if (!position) return 'noPosition';
     const ride = await getResponseData(api.POST('/rides', { body: { tripId, ...position } }));
     void setActiveRide(ride);
@@ -55,7 +55,7 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
   // Reads the permission without a prompt: on Android a prompt is itself a return to the foreground.
   const resumeAfterSettings = useEffectEvent(async () => {
     if (!PERMISSION_OUTCOMES.includes(outcome)) return;
-    if ((await locationProvider.getPermission()) === 'granted') mutate();
+    if ((await location.getPermission()) === 'granted') mutate();
   });
   useEffect(() => {
     if (isForeground) void resumeAfterSettings();
