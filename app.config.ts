@@ -81,6 +81,7 @@ export default function getConfig(): ExpoConfig {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-notifications', { icon: './assets/logo.png', color: NAVY }],
       ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     ],
   });

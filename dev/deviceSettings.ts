@@ -1,10 +1,12 @@
 import type { Coordinates } from '../src/lib/coordinates';
 import type { LocationPermission } from '../src/services/device/location';
+import type { NotificationPermission } from '../src/services/device/notifier';
 
 /** The state of the simulated phone. It lives in localStorage, which the panel and the app's frame share. */
 export interface DeviceSettings {
   isOffline: boolean;
   locationPermission: LocationPermission;
+  notificationPermission: NotificationPermission;
   /** Null when the phone gets no fix. */
   position: Coordinates | null;
 }
@@ -16,6 +18,7 @@ const STORAGE_KEY = 'dev:deviceSettings';
 const DEFAULT_SETTINGS: DeviceSettings = {
   isOffline: false,
   locationPermission: 'granted',
+  notificationPermission: 'denied',
   position: DEFAULT_POSITION,
 };
 

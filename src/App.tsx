@@ -13,6 +13,7 @@ import { createRuntime } from './createRuntime';
 import { FavouritesSync } from './features/favourites/FavouritesSync';
 import { useLanguage } from './hooks/app/useLanguage';
 import { useQueryLifecycle } from './hooks/app/useQueryLifecycle';
+import { useRealtimeLifecycle } from './hooks/realtime/useRealtimeLifecycle';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './services/context';
@@ -27,6 +28,7 @@ function AppContent(): ReactElement | null {
   const language = useLanguage();
   const isReady = useAppFonts();
   useQueryLifecycle();
+  useRealtimeLifecycle();
 
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
 

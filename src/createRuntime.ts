@@ -5,6 +5,7 @@ import { createApiClient } from './services/api/client';
 import type { Services } from './services/context';
 import type { Adapters } from './services/device/adapters';
 import { createQueryCache } from './services/queryCache';
+import { RealtimeClient } from './services/realtime/RealtimeClient';
 import { type AppStore, createStore } from './store';
 
 export interface Runtime {
@@ -25,8 +26,10 @@ export function createRuntime(apiUrl: string, adapters: Adapters): Runtime {
     getToken: session.getToken,
     onUnauthorized: session.expire,
   });
+  const realtime = new RealtimeClient(apiUrl, adapters.openSocket);
+  const pushGateway = adapters.createPushGateway(realtime);
   return {
-    services: { adapters, api, queryCache, session },
+    services: { adapters, api, pushGateway, queryCache, realtime, session },
     store,
     persistor: persistStore(store),
   };

@@ -1,8 +1,11 @@
 import { act } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../dev/fakeApi/createFakeBackend';
+import { FakePushGateway } from '../../dev/standIns/FakePushGateway';
+import { createSocketPushGateway } from '../../src/adapters/createSocketPushGateway';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeMap } from './FakeMap';
+import { FakeNotifier } from './FakeNotifier';
 
 /** A phone and the backend that it talks to. It outlives an app restart, as AsyncStorage does. */
 export class FakeDevice {
@@ -11,6 +14,9 @@ export class FakeDevice {
   pickerProps = null;
   location = new FakeLocationProvider();
   map = new FakeMap();
+  notifier = new FakeNotifier();
+  /** The running app's gateway. */
+  pushGateway: FakePushGateway | null = null;
   secureItems = new Map<string, string>();
   private networkListeners = new Set<(isOnline: boolean) => void>();
 
@@ -24,6 +30,12 @@ export class FakeDevice {
         return () => this.networkListeners.delete(listener);
       },
       refresh: () => undefined,
+    },
+    notifier: this.notifier,
+    openSocket: this.backend.socketServer.openSocket,
+    createPushGateway: (realtime) => {
+      this.pushGateway = new FakePushGateway(createSocketPushGateway(realtime));
+      return this.pushGateway;
     },
     secureStorage: {
       getItem: async (key) => this.secureItems.get(key) ?? null,

@@ -5,8 +5,10 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../../src/components/ui';
 import { createThemedStyles, SPACING } from '../../src/theme';
 import { useAppFonts } from '../../src/theme/useAppFonts';
+import { AlertSection } from './AlertSection';
 import { ConnectivitySection } from './ConnectivitySection';
 import { LocationSection } from './LocationSection';
+import { RideSection } from './RideSection';
 import { TrafficSection } from './TrafficSection';
 
 const MIN_WORKBENCH_WIDTH = 800;
@@ -37,6 +39,8 @@ export function Workbench(): ReactElement {
           <ConnectivitySection />
           <TrafficSection />
           <LocationSection />
+          <RideSection />
+          <AlertSection />
         </ScrollView>
       </View>
     </QueryClientProvider>

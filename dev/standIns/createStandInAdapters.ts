@@ -1,8 +1,12 @@
+import { createSocketPushGateway } from '../../src/adapters/createSocketPushGateway';
 import type { Adapters } from '../../src/services/device/adapters';
 import { API_URL } from '../addresses';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserNotifier } from './browserNotifier';
 import { cookieSecureStorage } from './cookieSecureStorage';
+import { FakePushGateway } from './FakePushGateway';
 import { CroatiaMapView } from './map/CroatiaMapView';
+import { openSocketUnlessOffline } from './openSocketUnlessOffline';
 import { simulatedLocationProvider } from './simulatedLocation';
 import { createSimulatedNetworkMonitor, fetchUnlessOffline } from './simulatedNetwork';
 
@@ -11,6 +15,9 @@ export function createStandInAdapters(): Adapters {
     fetch: fetchUnlessOffline,
     location: simulatedLocationProvider,
     networkMonitor: createSimulatedNetworkMonitor(API_URL),
+    notifier: browserNotifier,
+    openSocket: openSocketUnlessOffline,
+    createPushGateway: (realtime) => new FakePushGateway(createSocketPushGateway(realtime)),
     secureStorage: cookieSecureStorage,
     DateTimePicker: BrowserDateTimePicker,
     MapView: CroatiaMapView,

@@ -27,7 +27,8 @@ export function applyTrainStatus(train: TrainDetail, status: Schema<'TrainStatus
   const isNextStop = ({ stationId }: Stop): boolean => stationId === nextStationId;
   // A train can call at one station twice.
   const nextStop =
-    train.stops.find((stop) => isNextStop(stop) && !stop.passed) ?? train.stops.findLast(isNextStop);
+    train.stops.find((stop) => isNextStop(stop) && !stop.passed) ??
+    train.stops.findLast(isNextStop);
   if (!nextStop) {
     const noNextStop = { nextStationName: null, nextSchedTime: null, nextExpTime: null };
     const stops = train.stops.map((stop) => ({

@@ -23,11 +23,19 @@ export type TabParams = {
   Stations: NavigatorScreenParams<StationsStackParams> | undefined;
 };
 
+export type TrainDetailTab = 'stops' | 'reports';
+
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SignIn: NavigatorScreenParams<AuthStackParams> | undefined;
   /** The two stations, when given, are the passenger's. */
-  TrainDetail: { tripId: string; fromStationId?: string; toStationId?: string };
+  TrainDetail: {
+    tripId: string;
+    fromStationId?: string;
+    toStationId?: string;
+    tab?: TrainDetailTab;
+  };
+  RideConfirm: { tripId: string };
   StationPicker: { field: 'from' | 'to' };
   Notices: { noticeId?: string } | undefined;
 };

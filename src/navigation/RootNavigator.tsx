@@ -2,9 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AlertObserver } from '../features/alerts/AlertObserver';
 import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
 import { NoticesScreen } from '../screens/NoticesScreen';
+import { RideConfirmScreen } from '../screens/RideConfirmScreen';
 import { StationPickerScreen } from '../screens/StationPickerScreen';
 import { TrainDetailScreen } from '../screens/TrainDetailScreen';
 import { useTheme } from '../theme';
@@ -36,6 +38,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TrainDetail" component={TrainDetailScreen} />
+        <Stack.Screen
+          name="RideConfirm"
+          component={RideConfirmScreen}
+          getId={({ params }) => params.tripId}
+        />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
         <Stack.Screen name="SignIn" component={AuthNavigator} />
         <Stack.Screen
@@ -45,6 +52,7 @@ export function RootNavigator(): ReactElement {
         />
       </Stack.Navigator>
       <SessionObserver />
+      <AlertObserver />
     </NavigationContainer>
   );
 }

@@ -27,6 +27,7 @@ export const linking: LinkingOptions<RootStackParams> = {
       },
       SignIn: { initialRouteName: 'Credentials', screens: { Credentials: 'sign-in' } },
       TrainDetail: 'train/:tripId',
+      RideConfirm: 'train/:tripId/ride',
       Notices: 'notices/:noticeId?',
       StationPicker: 'station-picker/:field(from|to)',
     },

@@ -7,11 +7,16 @@ import { createFavouriteTrain } from '../domain/favourites';
 import { getViewState } from '../domain/viewState';
 import { TrainNotices } from '../features/notices/TrainNotices';
 import { SaveFavouriteButton } from '../features/favourites/SaveFavouriteButton';
+import { ReportList } from '../features/reports/ReportList';
+import { TrainDetailTabs } from '../features/reports/TrainDetailTabs';
+import { RideActionBar } from '../features/rides/RideActionBar';
 import { StopList } from '../features/trains/StopList';
 import { TrainFallback } from '../features/trains/TrainFallback';
 import { TrainHeader } from '../features/trains/TrainHeader';
 import { useConnectionStatus } from '../hooks/app/useConnectionStatus';
 import { useRefresh } from '../hooks/app/useRefresh';
+import { useLiveTrainStatus } from '../hooks/realtime/useLiveTrainStatus';
+import { useReportsQuery } from '../hooks/reports/useReportsQuery';
 import { useTrainQuery } from '../hooks/trains/useTrainQuery';
 import type { RootStackParams } from '../lib/routeParams';
 import { SPACING } from '../theme';
@@ -21,6 +26,8 @@ export function TrainDetailScreen({
   route,
 }: NativeStackScreenProps<RootStackParams, 'TrainDetail'>): ReactElement {
   const query = useTrainQuery(route.params);
+  const reportsQuery = useReportsQuery(route.params.tripId);
+  useLiveTrainStatus(route.params.tripId);
   const refreshProps = useRefresh(query.refetch);
   const connection = useConnectionStatus(
     query,
@@ -34,6 +41,7 @@ export function TrainDetailScreen({
     );
   }
   const train = state.data;
+  const tab = route.params.tab === 'reports' ? 'reports' : 'stops';
 
   return (
     <Page>
@@ -45,13 +53,26 @@ export function TrainDetailScreen({
       <View style={styles.toolbar}>
         <ConnectionBanner {...connection} />
         {train.noticeIds.length > 0 && <TrainNotices noticeIds={train.noticeIds} />}
+        <TrainDetailTabs
+          tab={tab}
+          reportCount={reportsQuery.data?.length ?? train.reportCount}
+          onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+        />
       </View>
-      <StopList
-        key={train.tripId}
+      {tab === 'reports' ? (
+        <ReportList query={reportsQuery} />
+      ) : (
+        <StopList
+          key={train.tripId}
+          train={train}
+          passengerStations={route.params}
+          updatedAt={query.dataUpdatedAt}
+          {...refreshProps}
+        />
+      )}
+      <RideActionBar
         train={train}
-        passengerStations={route.params}
-        updatedAt={query.dataUpdatedAt}
-        {...refreshProps}
+        onReportPosted={() => navigation.setParams({ tab: 'reports' })}
       />
     </Page>
   );

@@ -2,13 +2,17 @@ import { createContext, use } from 'react';
 
 import type { ApiClient } from './api/client';
 import type { Adapters } from './device/adapters';
+import type { PushGateway } from './device/pushGateway';
 import type { QueryCache } from './queryCache';
+import type { RealtimeClient } from './realtime/RealtimeClient';
 import type { Session } from './session';
 
 export interface Services {
   adapters: Adapters;
   api: ApiClient;
+  pushGateway: PushGateway;
   queryCache: QueryCache;
+  realtime: RealtimeClient;
   session: Session;
 }
 

@@ -2,14 +2,18 @@ import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/to
 import { useDispatch, useSelector } from 'react-redux';
 import { PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
 
+import { alertsReducer } from './alertsSlice';
 import { favouriteEditsReducer } from './favouriteEditsSlice';
 import { preferencesReducer } from './preferencesSlice';
+import { reportDraftReducer } from './reportDraftSlice';
 import { searchReducer } from './searchSlice';
 import { sessionReducer } from './sessionSlice';
 
 const rootReducer = combineReducers({
+  alerts: alertsReducer,
   favouriteEdits: favouriteEditsReducer,
   preferences: preferencesReducer,
+  reportDraft: reportDraftReducer,
   search: searchReducer,
   session: sessionReducer,
 });

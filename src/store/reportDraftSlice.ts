@@ -25,7 +25,8 @@ const reportDraftSlice = createSlice({
   initialState,
   reducers: {
     saveReportDraft(state, { payload }: PayloadAction<Omit<ReportDraft, 'nextPostAt'>>) {
-      const nextPostAt = state.draft?.userId === payload.userId ? state.draft.nextPostAt : undefined;
+      const nextPostAt =
+        state.draft?.userId === payload.userId ? state.draft.nextPostAt : undefined;
       state.draft = { ...payload, nextPostAt };
     },
     setNextPostTime(state, { payload }: PayloadAction<number>) {

@@ -36,7 +36,12 @@ export function ActionBarNote({
   return (
     <View aria-live="polite" style={[styles.note, isHint && styles.hint]}>
       <Icon name={icon} size={isHint ? 14 : 18} color={color} />
-      <Text variant={isHint ? 'caption' : 'label'} weight={isHint ? 'regular' : 'medium'} color={color} style={styles.message}>
+      <Text
+        variant={isHint ? 'caption' : 'label'}
+        weight={isHint ? 'regular' : 'medium'}
+        color={color}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

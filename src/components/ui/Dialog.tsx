@@ -10,13 +10,16 @@ interface DialogProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view below the scrolling content, above the keyboard too. */
+  footer?: ReactNode;
 }
 
 /** A modal sheet at the bottom edge, open while it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, onClose, children, footer }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
   return (
     <Modal
       transparent
@@ -40,13 +43,14 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             <Text variant="title" role="heading">
               {title}
             </Text>
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -61,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xl },
 }));

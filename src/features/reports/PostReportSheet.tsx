@@ -41,13 +41,19 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
       return <Banner tone="warning" icon="cloud-offline-outline" message={t('reports.offline')} />;
     }
     if (waitSeconds > 0) {
-      return <Banner tone="warning" icon="hourglass-outline" message={t('errors.report_too_soon')} />;
+      return (
+        <Banner tone="warning" icon="hourglass-outline" message={t('errors.report_too_soon')} />
+      );
     }
     if (formState.errors.type) {
-      return <Banner tone="danger" icon="alert-circle-outline" message={t('reports.typeRequired')} />;
+      return (
+        <Banner tone="danger" icon="alert-circle-outline" message={t('reports.typeRequired')} />
+      );
     }
     if (!error || getErrorCode(error) === 'report_too_soon') return null;
-    return <Banner tone="danger" icon="alert-circle-outline" message={getRefusalMessage(error, t)} />;
+    return (
+      <Banner tone="danger" icon="alert-circle-outline" message={getRefusalMessage(error, t)} />
+    );
   }
 
   const footer = (

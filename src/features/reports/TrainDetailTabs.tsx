@@ -10,7 +10,11 @@ interface TrainDetailTabsProps {
   onChange: (tab: TrainDetailTab) => void;
 }
 
-export function TrainDetailTabs({ tab, reportCount, onChange }: TrainDetailTabsProps): ReactElement {
+export function TrainDetailTabs({
+  tab,
+  reportCount,
+  onChange,
+}: TrainDetailTabsProps): ReactElement {
   const { t } = useTranslation();
   const reportsLabel =
     reportCount > 0 ? t('reports.tabWithCount', { reportCount }) : t('reports.tab');

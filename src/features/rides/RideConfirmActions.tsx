@@ -33,7 +33,9 @@ export function RideConfirmActions({
   function renderButtons(): ReactElement {
     switch (action) {
       case 'wait':
-        return <Button variant="secondary" isLoading label={t('rides.checking')} onPress={onRetry} />;
+        return (
+          <Button variant="secondary" isLoading label={t('rides.checking')} onPress={onRetry} />
+        );
       case 'retry':
         return <Button label={t('common.retry')} isDisabled={!isOnline} onPress={onRetry} />;
       case 'signIn':

@@ -7,13 +7,7 @@ import { type ErrorCode, getErrorCode } from '../../lib/apiError';
 import type { Tone } from '../../theme';
 
 export type ConfirmationAction =
-  | 'wait'
-  | 'post'
-  | 'retry'
-  | 'allowLocation'
-  | 'openSettings'
-  | 'signIn'
-  | 'goBack';
+  'wait' | 'post' | 'retry' | 'allowLocation' | 'openSettings' | 'signIn' | 'goBack';
 
 interface Appearance {
   icon: IconName;

@@ -11,7 +11,9 @@ const COUNTDOWN_INTERVAL_MS = 1000;
 
 function useReportDraft(): ReportDraft | null {
   const user = useCurrentUser();
-  return useAppSelector(({ reportDraft: { draft } }) => (draft?.userId === user?.id ? draft : null));
+  return useAppSelector(({ reportDraft: { draft } }) =>
+    draft?.userId === user?.id ? draft : null,
+  );
 }
 
 /** Returns the Post Report form. It starts from the draft of `tripId`, and saves every change. */
@@ -19,7 +21,7 @@ export function useReportForm(tripId: string): UseFormReturn<ReportForm> {
   const dispatch = useAppDispatch();
   const userId = useCurrentUser()?.id;
   const draft = useReportDraft();
-  const form = useForm({
+  const form = useForm<ReportForm>({
     resolver: valibotResolver(reportFormSchema),
     mode: 'onChange',
     defaultValues: draft?.tripId === tripId ? { type: draft.type, text: draft.text } : { text: '' },

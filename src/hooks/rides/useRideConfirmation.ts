@@ -13,8 +13,7 @@ import { useSetActiveRide } from './useActiveRide';
 type Outcome = 'confirmed' | 'denied' | 'blocked' | 'approximate' | 'noPosition';
 
 export type RideConfirmationState =
-  | { kind: Outcome | 'locating' | 'offline' | 'signedOut' }
-  | { kind: 'failed'; error: Error };
+  { kind: Outcome | 'locating' | 'offline' | 'signedOut' } | { kind: 'failed'; error: Error };
 
 const PERMISSION_OUTCOMES: (Outcome | undefined)[] = ['denied', 'blocked', 'approximate'];
 

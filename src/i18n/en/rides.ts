@@ -43,7 +43,8 @@ export const rides = {
     },
     offline: {
       title: "You're offline",
-      message: "Confirming a ride needs a connection. We'll carry on as soon as you're back online.",
+      message:
+        "Confirming a ride needs a connection. We'll carry on as soon as you're back online.",
     },
     signedOut: {
       title: 'Sign in to confirm your ride',

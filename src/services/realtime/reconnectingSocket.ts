@@ -9,7 +9,10 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 
 function getReconnectDelayMs(failureCount: number): number {
   const jitterFactor = 1 + Math.random() * MAX_JITTER_RATIO;
-  return Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount * jitterFactor, MAX_RECONNECT_DELAY_MS);
+  return Math.min(
+    MIN_RECONNECT_DELAY_MS * 2 ** failureCount * jitterFactor,
+    MAX_RECONNECT_DELAY_MS,
+  );
 }
 
 interface ReconnectingSocketOptions extends SocketListeners {
