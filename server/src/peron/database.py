@@ -33,6 +33,18 @@ from sqlalchemy.orm import DeclarativeBase
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
 
+# With keepalives, each side notices a lost host within 25 s instead of the system's 2 hours. On
+# PostgreSQL's side, that releases the advisory locks of a worker whose host lost power.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+    "options": "-c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 "
+    "-c tcp_keepalives_count=3",
+}
+
 SessionFactory = async_sessionmaker[AsyncSession]
 RowValues = dict[str, Any]
 
@@ -78,7 +90,7 @@ def create_engine(database_url: str, pool_size: int = 5, **engine_options: Any) 
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
         **engine_options,
     )
 

@@ -8,7 +8,7 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from peron import health
+from peron import health, status
 from peron.alerts.router import router as alerts_router
 from peron.auth.oauth.clients import create_oidc_clients
 from peron.auth.oauth.router import router as oauth_router
@@ -36,6 +36,7 @@ from peron.users.router import router as users_router
 
 ROUTERS = [
     health.router,
+    status.router,
     stations_router,
     timetable_router,
     trains_router,
@@ -68,13 +69,19 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     read_engine = create_read_engine(settings.database_url)
     app.state.read_session_factory = create_session_factory(read_engine)
-    app.state.event_hub = EventHub()
+
+    async def close_pooled_connections() -> None:
+        await engine.dispose()
+        await read_engine.dispose()
+
+    # The listener notices a PostgreSQL restart at once; an idle pooled connection would only by
+    # failing its next request, and a ping at each checkout would slow every read.
+    app.state.event_hub = EventHub(on_disconnect=close_pooled_connections)
     try:
         async with app.state.event_hub.run_listener(settings.database_url):
             yield
     finally:
-        await engine.dispose()
-        await read_engine.dispose()
+        await close_pooled_connections()
 
 
 def create_base_app() -> FastAPI:

@@ -1,5 +1,7 @@
 """Settings from the environment. Each command loads only the class that it needs."""
 
+import re
+from contextlib import suppress
 from typing import Annotated, Self, TypeVar
 
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
@@ -14,8 +16,11 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 HTTP_URL_PATTERN = r"^https?://\S+$"
+PLACEHOLDER_PATTERN = re.compile(r"change.?(me|this)|replace|placeholder", re.IGNORECASE)
 
 
 class DatabaseSettings(BaseSettings):
@@ -26,9 +31,11 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def validate_database_url(cls, database_url: str) -> str:
-        if not database_url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("expected postgresql://user:password@host:port/database")
-        return database_url
+        # The parser's own message can quote a part of the password.
+        with suppress(ArgumentError, ValueError):
+            if make_url(database_url).drivername in ("postgresql", "postgres"):
+                return database_url
+        raise ValueError("expected postgresql://user:password@host:port/database")
 
 
 class GoogleSettings(BaseModel):
@@ -72,6 +79,13 @@ class ApiSettings(DatabaseSettings):
     app_redirect_uri: str = Field(default="peron://oauth", pattern=r"^\w+://[^\s?#]+$")
     google_oauth: GoogleSettings | None = None
     apple_oauth: AppleSettings | None = None
+
+    @field_validator("session_secret")
+    @classmethod
+    def validate_session_secret(cls, session_secret: SecretStr) -> SecretStr:
+        if PLACEHOLDER_PATTERN.search(session_secret.get_secret_value()):
+            raise ValueError("expected a random value (openssl rand -hex 32), got a placeholder")
+        return session_secret
 
     @model_validator(mode="after")
     def validate_public_api_url(self) -> Self:

@@ -83,14 +83,16 @@ async def run_jobs_under_lock(
 
 async def run_worker(settings: WorkerSettings, clock: Clock) -> None:
     """Run until cancelled. After a database outage the worker competes for the lock again."""
-    engine = create_engine(settings.database_url)
+    jobs = list_jobs(settings)
+    # A connection for each job and one for the lock, since several jobs wait behind an import.
+    engine = create_engine(settings.database_url, pool_size=len(jobs) + 1)
     try:
         async with httpx.AsyncClient() as http_client:
             context = JobContext(settings, clock, create_session_factory(engine), http_client)
             logger.info("worker_started")
             while True:
                 try:
-                    await run_jobs_under_lock(engine, list_jobs(settings), context)
+                    await run_jobs_under_lock(engine, jobs, context)
                 except DBAPIError as error:
                     logger.error("database_unavailable", cause=str(error.orig))
                 await asyncio.sleep(LOCK_CHECK_INTERVAL_SECONDS)

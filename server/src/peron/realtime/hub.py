@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from typing import NamedTuple
 
@@ -10,7 +10,7 @@ import psycopg
 import structlog
 from fastapi import status
 
-from peron.database import CONNECT_TIMEOUT_SECONDS
+from peron.database import CONNECTION_PARAMETERS
 from peron.events import EVENT_CHANNEL, SESSION_TOPIC_PREFIX, Event
 
 MAX_QUEUED_MESSAGES = 256
@@ -52,7 +52,8 @@ class Subscriber:
 
 
 class EventHub:
-    def __init__(self) -> None:
+    def __init__(self, on_disconnect: Callable[[], Awaitable[None]]) -> None:
+        self.on_disconnect = on_disconnect
         self.subscribers: set[Subscriber] = set()
         self.subscribers_by_topic: dict[str, set[Subscriber]] = defaultdict(set)
         self.listening = asyncio.Event()
@@ -112,18 +113,15 @@ class EventHub:
             self.listening.clear()
             for subscriber in self.subscribers:
                 subscriber.request_close(EVENTS_INTERRUPTED)
+            await self.on_disconnect()
             await asyncio.sleep(RECONNECT_INTERVAL_SECONDS)
 
     async def listen_for_events(self, database_url: str) -> None:
-        # This connection only reads, so without TCP keepalives it would never notice a lost server.
         async with await psycopg.AsyncConnection.connect(
             database_url,
             autocommit=True,
             application_name="peron-listener",
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=10,
-            keepalives_interval=5,
-            keepalives_count=3,
+            **CONNECTION_PARAMETERS,
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             self.listening.set()
