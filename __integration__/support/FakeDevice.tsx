@@ -37,6 +37,9 @@ export class FakeDevice {
       this.pushGateway = new FakePushGateway(createSocketPushGateway(realtime));
       return this.pushGateway;
     },
+    oauthBrowser: {
+      authorize: jest.fn(async () => ({ code: 'one-time-code', codeVerifier: 'pkce-verifier' })),
+    },
     secureStorage: {
       getItem: async (key) => this.secureItems.get(key) ?? null,
       setItem: async (key, value) => void this.secureItems.set(key, value),

@@ -26,3 +26,21 @@ export async function submitSignIn(email = 'ana@example.com') {
   await typeText('Password', PASSWORD);
   await press('Sign in');
 }
+
+export const CODE = '482913';
+
+/** Creates an account through the screens, starting at sign-in. */
+export async function submitSignUp(email = 'new@example.com') {
+  await press('Create an account');
+  await typeText('Email', email);
+  await press('Send code');
+  await typeText('Code', CODE);
+  await typeText('Display name', 'Marko');
+  await typeText('New password', PASSWORD);
+  await press('Create account');
+}
+
+/** Returns every key and value in AsyncStorage, as one text. */
+export async function readAsyncStorage() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}

@@ -1,3 +1,4 @@
+import { createAuthSessionBrowser } from '../../src/adapters/authSessionBrowser';
 import { createSocketPushGateway } from '../../src/adapters/createSocketPushGateway';
 import type { Adapters } from '../../src/services/device/adapters';
 import { API_URL } from '../addresses';
@@ -18,6 +19,8 @@ export function createStandInAdapters(): Adapters {
     notifier: browserNotifier,
     openSocket: openSocketUnlessOffline,
     createPushGateway: (realtime) => new FakePushGateway(createSocketPushGateway(realtime)),
+    // In a browser, expo-auth-session opens a pop-up; dev/index.ts completes its redirect.
+    oauthBrowser: createAuthSessionBrowser(API_URL, `${window.location.origin}/oauth`),
     secureStorage: cookieSecureStorage,
     DateTimePicker: BrowserDateTimePicker,
     MapView: CroatiaMapView,

@@ -1,4 +1,5 @@
 import type { Adapters } from '../services/device/adapters';
+import { createAuthSessionBrowser } from './authSessionBrowser';
 import { createExpoNotifier } from './createExpoNotifier';
 import { createSocketPushGateway } from './createSocketPushGateway';
 import { expoLocationProvider } from './expoLocationProvider';
@@ -16,6 +17,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     notifier: createExpoNotifier(),
     openSocket: openWebSocket,
     createPushGateway: createSocketPushGateway,
+    oauthBrowser: createAuthSessionBrowser(apiUrl),
     secureStorage: nativeSecureStorage,
     DateTimePicker: NativeDateTimePicker,
     MapView: GoogleMapView,

@@ -6,8 +6,13 @@ export type TimetableStackParams = {
   TimetableResult: { fromStationId: string; toStationId: string; date?: string; time?: string };
 };
 
+export type CodePurpose = 'signUp' | 'reset';
+
 export type AuthStackParams = {
   Credentials: { isSessionExpired?: boolean } | undefined;
+  CodeRequest: { purpose: CodePurpose; email?: string };
+  CodeEntry: { purpose: CodePurpose; email: string };
+  DisplayName: undefined;
 };
 
 export type StationsStackParams = {
@@ -27,6 +32,7 @@ export type TrainDetailTab = 'stops' | 'reports';
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Profile: undefined;
   SignIn: NavigatorScreenParams<AuthStackParams> | undefined;
   /** The two stations, when given, are the passenger's. */
   TrainDetail: {

@@ -2,10 +2,13 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useCurrentUser } from '../hooks/auth/useCurrentUser';
 import type { AuthStackParams, RootStackParams } from '../lib/routeParams';
+import { CodeEntryScreen } from '../screens/CodeEntryScreen';
+import { CodeRequestScreen } from '../screens/CodeRequestScreen';
+import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 
 const Stack = createNativeStackNavigator<AuthStackParams>();
@@ -14,7 +17,11 @@ const Stack = createNativeStackNavigator<AuthStackParams>();
 export function AuthNavigator({
   navigation,
 }: NativeStackScreenProps<RootStackParams, 'SignIn'>): ReactElement {
-  const isComplete = Boolean(useCurrentUser()?.displayName);
+  const user = useCurrentUser();
+  const isComplete = Boolean(user?.displayName);
+  // The name step stays after the name is saved, so the closing transition shows no other screen.
+  const [isNameStepVisible, setIsNameStepVisible] = useState(false);
+  if (!isComplete && isNameStepVisible !== (user !== null)) setIsNameStepVisible(user !== null);
 
   useEffect(() => {
     if (isComplete) navigation.goBack();
@@ -22,7 +29,15 @@ export function AuthNavigator({
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Credentials" component={SignInScreen} />
+      {isNameStepVisible ? (
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Credentials" component={SignInScreen} />
+          <Stack.Screen name="CodeRequest" component={CodeRequestScreen} />
+          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

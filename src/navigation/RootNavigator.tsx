@@ -6,6 +6,7 @@ import { AlertObserver } from '../features/alerts/AlertObserver';
 import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
 import { NoticesScreen } from '../screens/NoticesScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { RideConfirmScreen } from '../screens/RideConfirmScreen';
 import { StationPickerScreen } from '../screens/StationPickerScreen';
 import { TrainDetailScreen } from '../screens/TrainDetailScreen';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
           getId={({ params }) => params.tripId}
         />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="SignIn" component={AuthNavigator} />
         <Stack.Screen
           name="Notices"

@@ -25,7 +25,16 @@ export const linking: LinkingOptions<RootStackParams> = {
           },
         },
       },
-      SignIn: { initialRouteName: 'Credentials', screens: { Credentials: 'sign-in' } },
+      Profile: 'profile',
+      SignIn: {
+        initialRouteName: 'Credentials',
+        screens: {
+          Credentials: 'sign-in',
+          CodeRequest: 'sign-in/:purpose(signUp|reset)',
+          CodeEntry: 'sign-in/:purpose(signUp|reset)/:email',
+          DisplayName: 'sign-in/name',
+        },
+      },
       TrainDetail: 'train/:tripId',
       RideConfirm: 'train/:tripId/ride',
       Notices: 'notices/:noticeId?',

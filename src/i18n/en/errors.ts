@@ -1,10 +1,35 @@
 import type { ErrorCode } from '../../lib/apiError';
 
+/** Mistakes that a form catches before it sends a request. */
+type FormErrorCode = 'password_missing' | 'code_incomplete';
+
 /** Texts by API error code. A code without a text reads as `unknown`. */
 export const errors = {
   unknown: 'Something went wrong on our side. Please try again.',
   network: "Can't reach Peron. Check your connection and try again.",
   timeout: 'Peron is taking too long to answer. Please try again.',
+  unauthorized: "You've been signed out. Sign in and try again.",
+  invalid_credentials: 'Wrong email or password',
+  too_many_requests: 'Too many attempts. Please try again later.',
+  email_invalid: 'Enter an email address, like ana@example.com',
+  email_already_registered:
+    'This email already has an account. Save the password above to sign in with it from now on.',
+  account_not_found: 'This email has no account yet. Choose a display name to create one.',
+  password_missing: 'Enter your password',
+  password_too_short: 'Use at least 8 characters',
+  password_too_long: 'Use at most 128 characters',
+  display_name_too_short: 'Use at least 2 characters',
+  display_name_too_long: 'Use at most 30 characters',
+  display_name_invalid: 'Use a name with letters or digits',
+  code_incomplete: 'Enter the six digits from the email',
+  code_invalid: 'This code is wrong or has already been used',
+  code_expired: 'This code has expired. Ask for a new one.',
+  code_attempts_exceeded: 'Too many wrong codes. Ask for a new one.',
+  mail_unavailable: "We can't send email right now. Please try again in a few minutes.",
+  provider_unavailable: "This way of signing in isn't available right now. Please try again later.",
+  oauth_failed: "Signing in didn't work. Please try again.",
+  moderator_required: 'Only moderators can review flagged reports.',
+  author_not_found: 'The author has deleted their account.',
   same_station: 'Choose two different stations',
   date_out_of_range: 'Choose a date from today to 30 days ahead',
   station_not_found: "We don't know this station. It may have been renamed.",
@@ -24,4 +49,4 @@ export const errors = {
   report_text_invalid: "The text has hidden characters that can't be posted. Try typing it again.",
   report_not_found: 'This report is no longer available.',
   own_report: "You can't flag your own report.",
-} satisfies Partial<Record<ErrorCode, string>>;
+} satisfies Partial<Record<ErrorCode | FormErrorCode, string>>;

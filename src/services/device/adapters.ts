@@ -6,6 +6,7 @@ import type { LocationProvider } from './location';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Notifier } from './notifier';
+import type { OAuthBrowser } from './oauthBrowser';
 import type { CreatePushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 import type { OpenSocket } from './socket';
@@ -18,6 +19,7 @@ export interface Adapters {
   notifier: Notifier;
   openSocket: OpenSocket;
   createPushGateway: CreatePushGateway;
+  oauthBrowser: OAuthBrowser;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
