@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../../src/components/ui';
 import { createThemedStyles, SPACING } from '../../src/theme';
 import { useAppFonts } from '../../src/theme/useAppFonts';
+import { AccountsSection } from './AccountsSection';
 import { AlertSection } from './AlertSection';
 import { ConnectivitySection } from './ConnectivitySection';
 import { LocationSection } from './LocationSection';
@@ -41,6 +42,7 @@ export function Workbench(): ReactElement {
           <LocationSection />
           <RideSection />
           <AlertSection />
+          <AccountsSection />
         </ScrollView>
       </View>
     </QueryClientProvider>
