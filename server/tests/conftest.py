@@ -16,10 +16,12 @@ from peron.main import create_app
 from peron.migrations import migrate_database
 from peron.scheduling import JobContext
 from peron.settings import ApiSettings, WorkerSettings
+from peron.trains.jobs import poll_live_feed
 from peron.users.models import AuthProvider, User
 from tests.accounts import Account
 from tests.builders import create_train, parse_time
 from tests.fakes import FakeClock, FakeFeedServer
+from tests.feed_builders import build_live_feed
 from tests.passengers import advance_trains, confirm_ride, post_report
 
 POSTGRES_URL = os.environ.get("POSTGRES_URL", "postgresql://postgres@localhost:5432")
@@ -185,3 +187,14 @@ def real_feed_directory():
     if not directory:
         pytest.skip("REAL_FEED_DIRECTORY is unset")
     return Path(directory)
+
+
+@pytest.fixture
+def poll(job_context, feed_server, clock):
+    """Serve the trip updates with the current timestamp and run the live poll."""
+
+    async def run_poll(*trip_updates):
+        feed_server.set_response("/trip_updates.pb", build_live_feed(clock.now(), *trip_updates))
+        return await poll_live_feed(job_context)
+
+    return run_poll

@@ -79,6 +79,7 @@ class TripReader:
         self.archive = archive
         self.trips: dict[str, GtfsTrip] = {}
         self.skipped_trips: dict[str, str] = {}
+        self.listed_trip_ids: set[str] = set()
 
     def skip_trip(self, trip_id: str, cause: str) -> None:
         self.trips.pop(trip_id, None)
@@ -90,6 +91,7 @@ class TripReader:
         columns = ("trip_id", "route_id", "service_id", "trip_short_name")
         for row in self.archive.read_table("trips.txt", columns):
             trip_id, route_id, service_id, number = map(str.strip, row)
+            self.listed_trip_ids.add(trip_id)
             if service_id not in services:
                 self.skip_trip(trip_id, f"service_id={service_id!r} is unknown or invalid")
                 continue
@@ -109,11 +111,14 @@ class TripReader:
         columns = ("trip_id", "stop_sequence", "stop_id", "arrival_time", "departure_time")
         optional_columns = ("pickup_type", "drop_off_type")
         for row in self.archive.read_table("stop_times.txt", columns, optional_columns):
-            if trip := self.trips.get(row[0].strip()):
+            trip_id = row[0].strip()
+            if trip := self.trips.get(trip_id):
                 try:
                     trip.stop_times.append(parse_stop_time(row, stops))
                 except ValueError as error:
-                    self.skip_trip(trip.trip_id, str(error))
+                    self.skip_trip(trip_id, str(error))
+            elif trip_id not in self.listed_trip_ids:
+                self.skip_trip(trip_id, "the trip_id is in stop_times.txt but not in trips.txt")
 
     def validate_trips(self) -> None:
         for trip in list(self.trips.values()):
@@ -133,7 +138,7 @@ def parse_stop_time(row: tuple[str, ...], stops: dict[str, GtfsStop]) -> GtfsSto
     if stop_id not in stops:
         raise ValueError(f"stop_id={stop_id!r} is unknown or has an invalid name or coordinates")
     if not sequence.isdecimal() or int(sequence) > MAX_STOP_SEQUENCE:
-        raise ValueError(f"stop_sequence={sequence!r} is not in 0..{MAX_STOP_SEQUENCE}")
+        raise ValueError(f"stop_sequence={sequence!r} is not an integer in 0..{MAX_STOP_SEQUENCE}")
     return GtfsStopTime(
         stop_sequence=int(sequence),
         stop_id=stop_id,

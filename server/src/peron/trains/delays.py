@@ -99,7 +99,29 @@ def predict_stops(
             expected_times.append(add_delay(scheduled, delay))
         exp_arr, exp_dep = expected_times
         predictions.append(Prediction(exp_arr, exp_dep, stop_update.is_skipped))
+    if stop_updates and update.delay is None:
+        limit_outdated_delays(predictions, stop_times, first_seq, now)
     return predictions
+
+
+def limit_outdated_delays(
+    predictions: Sequence[Prediction], stop_times: Sequence[StopTime], first_seq: int, now: datetime
+) -> None:
+    """Cap the kept delays of stops that seem to lie ahead at the first reported delay.
+
+    A train that recovers time leaves a stop before its last prediction, and the stop drops out of
+    the feed. Uncapped, it would remain the next stop.
+    """
+    first_stop, first_prediction = stop_times[first_seq], predictions[first_seq]
+    first_time = first_prediction.exp_arr or first_prediction.exp_dep
+    if first_time is None:
+        return
+    max_delay = first_time - first_stop.scheduled_times.arrival
+    for stop, prediction in zip(stop_times[:first_seq], predictions, strict=False):
+        if prediction.exp_arr and prediction.exp_arr > now:
+            prediction.exp_arr = min(prediction.exp_arr, stop.scheduled_times.arrival + max_delay)
+        if prediction.exp_dep and prediction.exp_dep > now:
+            prediction.exp_dep = min(prediction.exp_dep, stop.scheduled_times.departure + max_delay)
 
 
 def limit_to_later_times(predictions: Sequence[Prediction]) -> None:

@@ -145,7 +145,7 @@ async def find_todays_runs(
 def build_stop(row: RowValues, train: schemas.TrainSummary) -> schemas.StopTime:
     if train.live_updated_at is None:
         row.update(exp_arr=None, exp_dep=None)
-    if row["sched_arr"]:
+    if row["exp_arr"]:
         row["delay_min"] = get_delay_minutes(row["sched_arr"], row["exp_arr"])
     else:
         row["delay_min"] = get_delay_minutes(row["sched_dep"], row["exp_dep"])
