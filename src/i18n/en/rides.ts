@@ -2,6 +2,7 @@ export const rides = {
   start: "I'm on this train",
   active: "You're on this train",
   end: 'End ride',
+  yourRide: 'Your ride',
   ended: 'Ride ended',
   offlineNote: 'Confirming a ride needs a connection',
   activeOfflineNote: "You're on this train. Posting needs a connection.",

@@ -2,6 +2,7 @@ export const rides = {
   start: 'U ovom sam vlaku',
   active: 'U ovom ste vlaku',
   end: 'Završi vožnju',
+  yourRide: 'Vaša vožnja',
   ended: 'Vožnja je završena',
   offlineNote: 'Za potvrdu vožnje potrebna je veza',
   activeOfflineNote: 'U ovom ste vlaku. Za objavu je potrebna veza.',
