@@ -124,7 +124,13 @@ describe('a tap', () => {
     device.notifier.permission = 'granted';
     await launchSignedIn();
     const route = { fromStationName: 'Karlovac', toStationName: 'Rijeka' };
-    await emitAlert({ ...ALERT, ...route, kind: 'notice', noticeId: 'works', noticeTitle: 'Radovi' });
+    await emitAlert({
+      ...ALERT,
+      ...route,
+      kind: 'notice',
+      noticeId: 'works',
+      noticeTitle: 'Radovi',
+    });
     expect(getNotificationTitles()).toEqual(['New notice: Karlovac → Rijeka']);
 
     await tapNotification(device.notifier.notifications[0].data);

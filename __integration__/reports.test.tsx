@@ -308,23 +308,22 @@ describe('Post Report', () => {
     expect(getRequestCount('post')).toBe(0);
   });
 
-  it.each([
-    ['report_text_invalid', /hidden characters/],
-    ['report_limit_reached', /10 reports on this ride/],
-    ['ride_required', /Your ride on this train has ended/],
-    ['user_suspended', /until 3 Nov at 16:07/, { suspendedUntil: '2026-11-03T16:07:00+01:00' }],
-  ].map(([code, expectedMessage, body]) => ({ code, expectedMessage, body })))(
-    'explains the refusal $code and keeps the draft',
-    async ({ code, expectedMessage, body }) => {
-      await launchWithActiveRide();
-      refusePosts(403, code, { body });
+  it.each(
+    [
+      ['report_text_invalid', /hidden characters/],
+      ['report_limit_reached', /10 reports on this ride/],
+      ['ride_required', /Your ride on this train has ended/],
+      ['user_suspended', /until 3 Nov at 16:07/, { suspendedUntil: '2026-11-03T16:07:00+01:00' }],
+    ].map(([code, expectedMessage, body]) => ({ code, expectedMessage, body })),
+  )('explains the refusal $code and keeps the draft', async ({ code, expectedMessage, body }) => {
+    await launchWithActiveRide();
+    refusePosts(403, code, { body });
 
-      await postReport();
+    await postReport();
 
-      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-      expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('No seats left');
-    },
-  );
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('No seats left');
+  });
 
   it('keeps the draft of a failed post across a restart', async () => {
     await launchWithActiveRide();

@@ -8,6 +8,7 @@ import { FavouriteSections } from '../features/now/FavouriteSections';
 import { FavouritesFallback } from '../features/now/FavouritesFallback';
 import { LatestNotices } from '../features/now/LatestNotices';
 import { TrafficHeader } from '../features/now/TrafficHeader';
+import { ActiveRideSection } from '../features/rides/ActiveRideSection';
 import { useConnectionStatus } from '../hooks/app/useConnectionStatus';
 import { useFreshnessLabel } from '../hooks/app/useFreshnessLabel';
 import { useNow } from '../hooks/app/useNow';
@@ -67,6 +68,7 @@ export function NowScreen(): ReactElement {
             <ConnectionBanner {...connection} />
           </View>
         )}
+        <ActiveRideSection now={now} />
         {favourites.length > 0 ? (
           <FavouriteSections routeResults={routeResults} trainResults={trainResults} now={now} />
         ) : (

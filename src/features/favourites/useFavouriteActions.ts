@@ -7,6 +7,7 @@ import {
   type FavouriteEdit,
   MAX_FAVOURITES_PER_KIND,
 } from '../../domain/favourites';
+import { useRequestAlertPermission } from '../../hooks/alerts/useNotificationPermission';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRequireSignIn } from '../../hooks/auth/useRequireSignIn';
@@ -28,6 +29,7 @@ export function useFavouriteActions(): FavouriteActions {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const requireSignIn = useRequireSignIn();
+  const requestAlertPermission = useRequestAlertPermission();
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const { favourites } = useFavourites();
@@ -65,6 +67,7 @@ export function useFavouriteActions(): FavouriteActions {
 
   function setAlertsOn(favourite: Favourite, alertsOn: boolean): void {
     enqueueEdit({ type: 'update', favourite: { ...favourite, alertsOn } });
+    if (alertsOn) requestAlertPermission();
   }
 
   return { saveFavourite, removeFavourite, setAlertsOn };

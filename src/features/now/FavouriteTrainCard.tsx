@@ -53,7 +53,7 @@ function RunCardView({ run, delay }: { run: Train; delay: Delay }): ReactElement
   );
 }
 
-const RunCard = memo(RunCardView);
+export const RunCard = memo(RunCardView);
 
 /** A saved train number with today's run, which opens Train Detail. */
 export function FavouriteTrainCard({

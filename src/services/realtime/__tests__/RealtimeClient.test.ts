@@ -21,7 +21,9 @@ let receivedMessages: object[];
 let script: string[];
 
 function waitForEvent(type: string) {
-  return new Promise((resolve) => client.addListener((event) => event.type === type && resolve(event)));
+  return new Promise((resolve) =>
+    client.addListener((event) => event.type === type && resolve(event)),
+  );
 }
 
 function serveSocket(socket, request) {
