@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
+import { buildReport } from '../dev/fakeApi/reportRoutes';
+import { buildTrain } from '../dev/fakeApi/trainRoutes';
 import { advanceTime, device, launchApp, press, restartApp, typeText } from './support/app';
 import { launchSignedIn, readAsyncStorage, submitSignIn } from './support/auth';
 
@@ -184,4 +186,27 @@ describe('a 401', () => {
 
     expect(screen.getByText(GUEST_TITLE)).toBeOnTheScreen();
   });
+});
+
+it('removes favourites and anonymises reports at account deletion (acceptance check 12)', async () => {
+  const { auth, favourites, reports, trains } = device.backend;
+  const user = auth.addUser();
+  const train = buildTrain('702', '2026-10-27T15:40:00+01:00');
+  trains.runs = [train];
+  favourites.saveTrain(user.id, train.number);
+  reports.items = [{ ...buildReport(train.tripId, { authorName: 'Ana' }), authorId: user.id }];
+  const reportsPath = `train/${train.tripId}?tab=reports`;
+  await launchSignedIn(reportsPath);
+  expect(screen.getByText(/^Ana · /)).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByText('Your trains')).toBeOnTheScreen();
+
+  await restartApp('profile');
+  await press('Delete account');
+  await press('Delete for good');
+
+  await press('Back');
+  expect(screen.getByText('Save a train or route to see it here')).toBeOnTheScreen();
+  await restartApp(reportsPath);
+  expect(screen.getByText(/^former passenger · /)).toBeOnTheScreen();
 });

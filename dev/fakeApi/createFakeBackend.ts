@@ -4,6 +4,7 @@ import { addBoardRoutes, type FakeBoard } from './boardRoutes';
 import { FakeApi } from './FakeApi';
 import { FakeSocketServer } from './FakeSocketServer';
 import { addFavouriteRoutes, type FakeFavourites } from './favouriteRoutes';
+import { addModerationRoutes, type FakeModeration } from './moderationRoutes';
 import { addNoticeRoutes, type FakeNotices } from './noticeRoutes';
 import { addReportRoutes, type FakeReports } from './reportRoutes';
 import { addRideRoutes, type FakeRides } from './rideRoutes';
@@ -17,6 +18,7 @@ export interface FakeBackend {
   auth: FakeAuth;
   favourites: FakeFavourites;
   board: FakeBoard;
+  moderation: FakeModeration;
   notices: FakeNotices;
   reports: FakeReports;
   rides: FakeRides;
@@ -35,6 +37,7 @@ export function createFakeBackend(): FakeBackend {
     auth,
     favourites: addFavouriteRoutes(api, auth),
     board: addBoardRoutes(api),
+    moderation: addModerationRoutes(api, auth),
     notices: addNoticeRoutes(api),
     reports: addReportRoutes(api, auth),
     rides: addRideRoutes(api, auth, trains),

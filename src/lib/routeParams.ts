@@ -33,6 +33,7 @@ export type TrainDetailTab = 'stops' | 'reports';
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Profile: undefined;
+  FlaggedReports: undefined;
   SignIn: NavigatorScreenParams<AuthStackParams> | undefined;
   /** The two stations, when given, are the passenger's. */
   TrainDetail: {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { AlertObserver } from '../features/alerts/AlertObserver';
 import { SessionObserver } from '../features/auth/SessionObserver';
 import type { RootStackParams } from '../lib/routeParams';
+import { FlaggedReportsScreen } from '../screens/FlaggedReportsScreen';
 import { NoticesScreen } from '../screens/NoticesScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { RideConfirmScreen } from '../screens/RideConfirmScreen';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="StationPicker" component={StationPickerScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="FlaggedReports" component={FlaggedReportsScreen} />
         <Stack.Screen name="SignIn" component={AuthNavigator} />
         <Stack.Screen
           name="Notices"

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<RootStackParams> = {
         },
       },
       Profile: 'profile',
+      FlaggedReports: 'flagged-reports',
       SignIn: {
         initialRouteName: 'Credentials',
         screens: {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, Page, PageHeader, Text } from '../components/ui';
 import { OfflineReason } from '../features/auth/OfflineReason';
+import { FlaggedReportsLink } from '../features/moderation/FlaggedReportsLink';
 import { AboutGroup } from '../features/profile/AboutGroup';
 import { AccountActions } from '../features/profile/AccountActions';
 import { AccountCard } from '../features/profile/AccountCard';
@@ -40,6 +41,7 @@ export function ProfileScreen({
       >
         <OfflineReason message={t(user ? 'profile.offline' : 'auth.offline')} />
         {user ? <AccountCard user={user} /> : <GuestCard />}
+        {user?.role === 'moderator' && <FlaggedReportsLink />}
         {user && <AlertSettings user={user} />}
         <LanguageSelector />
         <AboutGroup />

@@ -1,1 +1,36 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Flagged reports',
+  spokenLink_one: 'Flagged reports, {{count}} to review',
+  spokenLink_other: 'Flagged reports, {{count}} to review',
+  pending: {
+    label: 'To review',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'Reports that passengers flag appear here. Pull down to check again.',
+  },
+  reviewed: {
+    label: 'Hidden',
+    emptyTitle: 'No hidden reports',
+    emptyMessage: 'Reports that a moderator hides are kept here, and can be restored.',
+  },
+  train: 'Train {{number}}',
+  flagCount_one: '{{count}} flag',
+  flagCount_other: '{{count}} flags',
+  isHidden: 'Not shown',
+  isVisible: 'Public',
+  hide: 'Hide',
+  keepHidden: 'Keep hidden',
+  restore: 'Restore',
+  dismissFlags: 'Dismiss flags',
+  suspend: 'Suspend author',
+  suspendTitle: 'Suspend the author?',
+  suspendMessage:
+    "{{name}} won't be able to confirm rides or post reports for 7 days. This can't be undone.",
+  suspendConfirm: 'Suspend for 7 days',
+  suspendedUntil: 'Author suspended until {{date}}',
+  done: {
+    hide: 'Report hidden',
+    restore: 'The report is public, and its flags are cleared',
+    'suspend-author': 'Author suspended for 7 days',
+  },
+  forbiddenTitle: 'Moderators only',
+};

@@ -1,1 +1,38 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Prijavljene dojave',
+  spokenLink_one: 'Prijavljene dojave, {{count}} čeka pregled',
+  spokenLink_few: 'Prijavljene dojave, {{count}} čekaju pregled',
+  spokenLink_other: 'Prijavljene dojave, {{count}} čeka pregled',
+  pending: {
+    label: 'Za pregled',
+    emptyTitle: 'Sve je pregledano',
+    emptyMessage: 'Ovdje stižu dojave koje putnici prijave. Povucite prema dolje za osvježavanje.',
+  },
+  reviewed: {
+    label: 'Skrivene',
+    emptyTitle: 'Nema skrivenih dojava',
+    emptyMessage: 'Dojave koje moderator sakrije ostaju ovdje i mogu se vratiti.',
+  },
+  train: 'Vlak {{number}}',
+  flagCount_one: '{{count}} prijava',
+  flagCount_few: '{{count}} prijave',
+  flagCount_other: '{{count}} prijava',
+  isHidden: 'Skrivena',
+  isVisible: 'Javna',
+  hide: 'Sakrij',
+  keepHidden: 'Ostavi skrivenu',
+  restore: 'Vrati',
+  dismissFlags: 'Odbaci prijave',
+  suspend: 'Suspendiraj autora',
+  suspendTitle: 'Suspendirati autora?',
+  suspendMessage:
+    '{{name}} sljedećih 7 dana neće moći potvrđivati vožnje ni objavljivati dojave. To se ne može poništiti.',
+  suspendConfirm: 'Suspendiraj na 7 dana',
+  suspendedUntil: 'Autor je suspendiran do {{date}}',
+  done: {
+    hide: 'Dojava je skrivena',
+    restore: 'Dojava je javna, a prijave su odbačene',
+    'suspend-author': 'Autor je suspendiran na 7 dana',
+  },
+  forbiddenTitle: 'Samo za moderatore',
+};

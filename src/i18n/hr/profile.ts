@@ -6,7 +6,7 @@ export const profile = {
   signedInWith: { google: 'Prijava putem Googlea', apple: 'Prijava putem Applea' },
   noName: 'Odaberite ime',
   editName: 'Promijeni ime za prikaz',
-  suspended: 'Ne možete potvrđivati vožnje ni slati dojave do {{date}}.',
+  suspended: 'Ne možete potvrđivati vožnje ni objavljivati dojave do {{date}}.',
   delayAlertsOn: 'Upozorenja o kašnjenju',
   cancellationAlertsOn: 'Upozorenja o otkazivanju',
   noticeAlertsOn: 'Nove obavijesti',

@@ -1,7 +1,7 @@
-import { buildUser } from '../../dev/fakeApi/authRoutes';
-import { createSession } from '../createSession';
-import { createStore } from '../store';
-import { startSession } from '../store/sessionSlice';
+import { buildUser } from '../dev/fakeApi/authRoutes';
+import { createSession } from '../src/createSession';
+import { createStore } from '../src/store';
+import { startSession } from '../src/store/sessionSlice';
 
 function createFixture(getItem = async () => null) {
   const store = createStore();
