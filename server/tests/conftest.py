@@ -7,9 +7,11 @@ from pathlib import Path
 import httpx
 import psycopg
 import pytest
+from fastapi import FastAPI
 from sqlalchemy import make_url
 
 from dev.accounts.mail_sink import MailSink
+from dev.accounts.oauth_credentials import create_oidc_providers
 from peron.auth.sessions import start_session
 from peron.database import Base, create_engine, create_session_factory
 from peron.main import create_app
@@ -23,6 +25,8 @@ from tests.builders import create_train, parse_time
 from tests.fakes import FakeClock, FakeFeedServer
 from tests.feed_builders import build_live_feed
 from tests.passengers import advance_trains, confirm_ride, post_report
+from tests.providers import configure_providers
+from tests.servers import bind_free_port, serve_app
 
 POSTGRES_URL = os.environ.get("POSTGRES_URL", "postgresql://postgres@localhost:5432")
 
@@ -113,6 +117,19 @@ async def second_client(api_settings, clock, session_factory):
         httpx.AsyncClient(transport=transport, base_url="http://api.test") as client,
     ):
         yield client
+
+
+@pytest.fixture
+async def providers(app):
+    """Local Google and Apple stand-ins, which `app` is configured to use."""
+    listener, port = bind_free_port()
+    providers = create_oidc_providers(f"http://127.0.0.1:{port}")
+    configure_providers(app, f"http://127.0.0.1:{port}")
+    provider_app = FastAPI()
+    for name, provider in providers.items():
+        provider_app.include_router(provider.create_router(), prefix=f"/oidc/{name}")
+    async with serve_app(provider_app, listener):
+        yield providers
 
 
 @pytest.fixture

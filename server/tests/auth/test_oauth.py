@@ -5,18 +5,12 @@ import httpx
 import pytest
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from bs4 import BeautifulSoup
-from fastapi import FastAPI
 from joserfc import jwt
 from joserfc.jwk import RSAKey
 
-from dev.accounts.oauth_credentials import (
-    build_apple_settings,
-    build_google_settings,
-    create_oidc_providers,
-)
-from peron.auth.oauth.clients import create_oidc_clients
 from tests.accounts import build_auth_headers, get_refusal
-from tests.servers import bind_free_port, serve_app
+from tests.providers import configure_providers
+from tests.servers import bind_free_port
 
 CODE_VERIFIER = "v" * 43
 START_PARAMETERS = {
@@ -25,26 +19,6 @@ START_PARAMETERS = {
     "code_challenge_method": "S256",
     "redirect_uri": "peron://oauth",
 }
-
-
-def configure_providers(app, stand_in_url):
-    settings = app.state.settings
-    settings.public_api_url = "http://api.test"
-    settings.google_oauth = build_google_settings(stand_in_url)
-    settings.apple_oauth = build_apple_settings(stand_in_url)
-    app.state.oidc_clients = create_oidc_clients(settings)
-
-
-@pytest.fixture
-async def providers(app):
-    listener, port = bind_free_port()
-    providers = create_oidc_providers(f"http://127.0.0.1:{port}")
-    configure_providers(app, f"http://127.0.0.1:{port}")
-    provider_app = FastAPI()
-    for name, provider in providers.items():
-        provider_app.include_router(provider.create_router(), prefix=f"/oidc/{name}")
-    async with serve_app(provider_app, listener):
-        yield providers
 
 
 async def submit_consent(client, provider="google", account="ana", decision="allow"):
