@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildTrain, delayTrain } from '../dev/fakeApi/trainRoutes';
 import { advanceTime, device, launchApp, press, setAppState } from './support/app';
@@ -37,6 +38,17 @@ it('greys a cached marker after 10 minutes offline', async () => {
   await advanceTime(11 * 60_000);
 
   expect(screen.getByTestId('train-marker')).toHaveStyle({ backgroundColor: GREY });
+});
+
+it("closes the card on Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp('map');
+  addListener.mockClear();
+  await press(MARKER_LABEL);
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener()));
+
+  expect(screen.queryByLabelText('View train') === null).toBe(Platform.OS === 'android');
 });
 
 describe('the card', () => {

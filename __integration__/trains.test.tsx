@@ -179,7 +179,7 @@ describe('Train Detail', () => {
     const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
 
     for (const y of [112, 130]) {
-      fireEvent(screen.getByLabelText(/^C, passed/), 'layout', { nativeEvent: { layout: { y } } });
+      fireEvent(screen.getByLabelText(/^D, passed/), 'layout', { nativeEvent: { layout: { y } } });
     }
 
     expect(scrollTo.mock.calls).toEqual([[{ y: 112, animated: false }]]);
@@ -191,7 +191,7 @@ describe('Train Detail', () => {
       'Departs · 15:30, Zagreb Glavni kolodvor',
     ],
     [{ state: 'finished', nextStationName: null }, 'Journey finished, Rijeka'],
-    [{ state: 'cancelled', nextStationName: null }, 'Not running to, Rijeka, Cancelled'],
+    [{ state: 'cancelled', nextStationName: null }, 'Destination, Rijeka, Cancelled'],
   ])('describes a train with %j', async (changes, expectedLabel) => {
     setRuns({ ...TRAIN, ...changes });
 

@@ -11,7 +11,9 @@ async function openMap(page: Page) {
   await page.getByTestId('train-marker').first().waitFor();
 }
 
-test('a delay of 25 minutes has a red marker and "+25 min" (acceptance check 11)', async ({ page }) => {
+test('a delay of 25 minutes has a red marker and "+25 min" (acceptance check 11)', async ({
+  page,
+}) => {
   const { number } = await findRunningTrain(({ delayMin }) => delayMin === 25);
   await openMap(page);
   const marker = page.getByRole('button', { name: new RegExp(`^(Train|Bus) ${number} to `) });
@@ -23,7 +25,9 @@ test('a delay of 25 minutes has a red marker and "+25 min" (acceptance check 11)
   await expect(page.getByTestId('train-sheet').getByText('+25 min')).toBeInViewport();
 });
 
-test("trains show without the user's position when location is denied (acceptance check 10)", async ({ page }) => {
+test("trains show without the user's position when location is denied (acceptance check 10)", async ({
+  page,
+}) => {
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   await page.goto('/trains');

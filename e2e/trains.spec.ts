@@ -8,7 +8,9 @@ test('a train found by its number opens with its delay', async ({ page }) => {
   await page.goto('/trains');
 
   await page.getByLabel(SEARCH_LABEL).fill(number);
-  await page.getByLabel(new RegExp(`^(Train|Bus) ${number} to .*25 minutes late, Next stop`)).click();
+  await page
+    .getByLabel(new RegExp(`^(Train|Bus) ${number} to .*25 minutes late, Next stop`))
+    .click();
 
   await expect(page.getByLabel(/^Next stop · .*25 minutes late$/)).toBeVisible();
 });
@@ -44,7 +46,10 @@ test('Train Detail opens scrolled to the next stop', async ({ page }) => {
 test("a timetable result opens its train with the passenger's stations", async ({ page }) => {
   await page.goto('/timetable/zagreb-glavni-kolodvor/karlovac');
 
-  await page.getByLabel(/^Train \d+ to .*, departs /).first().click();
+  await page
+    .getByLabel(/^Train \d+ to .*, departs /)
+    .first()
+    .click();
 
   await expect(page.getByLabel(/^Zagreb Glavni kolodvor, .*You get on$/)).toBeAttached();
   await expect(page.getByLabel(/^Karlovac, .*You get off$/)).toBeAttached();

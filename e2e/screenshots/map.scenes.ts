@@ -14,6 +14,7 @@ scene('map', async ({ page, t, capture }) => {
   await page
     .getByLabel(t('timetable.spokenTrain', { number, destination: destinationName }))
     .press('Enter');
+  await page.locator(':focus').blur();
   await page.getByRole('img', { name: destinationName }).waitFor({ state: 'attached' });
   await capture('map-selected-train');
 

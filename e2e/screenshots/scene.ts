@@ -21,6 +21,8 @@ async function expectNoAccessibilityViolations(page: Page): Promise<void> {
     .withTags(WCAG_TAGS)
     // Keyboard focus on scroll views and the page's zoom are the browser preview's, not the phone's.
     .disableRules(['scrollable-region-focusable', 'meta-viewport'])
+    // Map pins overlap where their positions do, which WCAG 2.5.8 exempts from the target size.
+    .exclude('[data-testid="map-pin"]')
     .analyze();
   expect
     .soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`))

@@ -4,7 +4,7 @@ import type { Coordinates } from '../lib/coordinates';
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Reaches from Pula to Vukovar, with a margin for the markers at both ends. */
-const NETWORK_LONGITUDE_SPAN = 6.1;
+const NETWORK_LONGITUDE_SPAN = 5.9;
 const NETWORK_CENTER: Coordinates = { lat: 45.05, lon: 16.42 };
 
 export const MIN_ZOOM = 5;

@@ -27,12 +27,12 @@ const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
-  land: '#1A2640',
+  land: '#1E2B48',
   foreignLand: '#111A2E',
   water: '#070D1A',
-  border: '#2C3A5A',
-  road: '#222F4C',
-  rail: '#4E5F88',
+  border: '#334263',
+  road: '#283656',
+  rail: '#586A94',
   label: '#A0ADC8',
 };
 

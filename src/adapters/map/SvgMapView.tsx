@@ -82,6 +82,7 @@ export function SvgMapView({
     return appearance.kind === 'train' ? (
       <Pressable
         key={id}
+        testID="map-pin"
         role="button"
         accessibilityLabel={accessibilityLabel}
         onPress={() => onTrainPress(id)}

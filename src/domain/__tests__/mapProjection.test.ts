@@ -35,7 +35,9 @@ it.each([320, 430])('fits Pula and Vukovar into width=%i', (width) => {
 it('moves the content by the offset of a pan', () => {
   const offset = { x: 40, y: -25 };
 
-  expect(getOffsetFromCenter(CAMERA.center, panCamera(CAMERA, offset))).toEqual(closeToPoint(offset));
+  expect(getOffsetFromCenter(CAMERA.center, panCamera(CAMERA, offset))).toEqual(
+    closeToPoint(offset),
+  );
 });
 
 it('keeps the focus in position during a zoom', () => {

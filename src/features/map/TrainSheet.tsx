@@ -100,6 +100,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
     boxShadow: MAP_CONTROL_SHADOW,
   },
   content: {

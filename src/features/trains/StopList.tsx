@@ -13,11 +13,11 @@ import {
 import { useFreshnessLabel } from '../../hooks/app/useFreshnessLabel';
 import { useNow } from '../../hooks/app/useNow';
 import type { Refresh } from '../../hooks/app/useRefresh';
-import { SPACING } from '../../theme';
+import { SPACING, useIsCompactLayout } from '../../theme';
 import { StopRow } from './StopRow';
 
-/** Keeps the previous two stops in view above the one that the list opens at. */
-const PRECEDING_STOP_COUNT = 2;
+/** The stops that stay in view above the one that the list opens at, where there is space. */
+const PRECEDING_STOP_COUNT = 1;
 
 interface StopListProps extends Refresh {
   train: TrainDetail;
@@ -40,7 +40,8 @@ export function StopList({
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
   const statuses = getStopStatuses(train, passengerStations, now);
-  const topIndex = Math.max(0, getInitialStopIndex(statuses) - PRECEDING_STOP_COUNT);
+  const precedingStopCount = useIsCompactLayout() ? 0 : PRECEDING_STOP_COUNT;
+  const topIndex = Math.max(0, getInitialStopIndex(statuses) - precedingStopCount);
 
   function scrollToRow({ nativeEvent }: LayoutChangeEvent): void {
     if (hasScrolledRef.current) return;

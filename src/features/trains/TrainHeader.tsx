@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DelayBadge } from '../../components/train/DelayBadge';
 import { TrainProgress } from '../../components/train/TrainProgress';
-import { PageHeader, Text } from '../../components/ui';
+import { PageHeader, Text, type TextProps } from '../../components/ui';
 import { formatDate } from '../../domain/dateLabels';
 import { type Delay, formatSpokenDelay } from '../../domain/delay';
 import { formatTime } from '../../domain/time';
@@ -18,6 +18,8 @@ import {
 } from '../../domain/trains';
 import { useNow } from '../../hooks/app/useNow';
 import { SPACING, useIsCompactLayout } from '../../theme';
+
+const MAX_FONT_SCALE = 1.3;
 
 /** Returns the station that matters in the train's state, and the line above it. */
 function getHeadline(
@@ -47,6 +49,11 @@ function getHeadline(
   }
 }
 
+/** The header does not scroll, so at 200% its text would leave no space for the stops. */
+function HeaderText(props: TextProps): ReactElement {
+  return <Text {...props} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
+}
+
 interface TrainHeaderProps {
   train: TrainDetail;
   onBack: () => void;
@@ -63,12 +70,12 @@ export function TrainHeader({ train, onBack, actions }: TrainHeaderProps): React
 
   const title = (
     <>
-      <Text role="heading" variant="heading" color="headerText">
+      <HeaderText role="heading" variant="heading" color="headerText">
         {formatTrainName(train, t)}
-      </Text>
-      <Text variant="label" color="headerMutedText">
+      </HeaderText>
+      <HeaderText variant="label" color="headerMutedText">
         {t(`delay.category.${train.category}`)} · {formatDate(train.runDate, 'medium')}
-      </Text>
+      </HeaderText>
     </>
   );
 
@@ -80,20 +87,22 @@ export function TrainHeader({ train, onBack, actions }: TrainHeaderProps): React
         accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
         style={styles.status}
       >
-        <Text variant="label" color="headerMutedText">
+        <HeaderText variant="label" color="headerMutedText">
           {caption}
-        </Text>
+        </HeaderText>
         <View style={styles.headline}>
-          <Text variant={isCompact ? 'title' : 'display'} color="headerText" style={styles.station}>
+          <HeaderText
+            variant={isCompact ? 'title' : 'display'}
+            color="headerText"
+            style={styles.station}
+          >
             {stationName}
-          </Text>
+          </HeaderText>
           {hasDelay && <DelayBadge delay={delay} isLarge />}
         </View>
       </View>
-      <View style={styles.progress}>
-        {train.state !== 'cancelled' && (
-          <TrainProgress variant="header" progress={train.progress} />
-        )}
+      {train.state !== 'cancelled' && <TrainProgress variant="header" progress={train.progress} />}
+      {!isCompact && (
         <View style={styles.terminals}>
           <Text variant="label" color="headerMutedText" style={styles.origin}>
             {train.originName}
@@ -102,7 +111,7 @@ export function TrainHeader({ train, onBack, actions }: TrainHeaderProps): React
             {train.destinationName}
           </Text>
         </View>
-      </View>
+      )}
     </PageHeader>
   );
 }
@@ -111,8 +120,12 @@ const styles = StyleSheet.create({
   status: { marginTop: SPACING.xs },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   station: { flex: 1 },
-  progress: { gap: SPACING.xxs },
-  terminals: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
+  terminals: {
+    marginTop: -SPACING.xs,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+  },
   origin: { flexShrink: 1 },
   destination: { flexShrink: 1, textAlign: 'right' },
 });

@@ -25,7 +25,7 @@ export const trains = {
     scheduled: 'Departs · {{time}}',
     running: 'Next stop · {{time}}',
     arrived: 'Arrived · {{time}}',
-    cancelled: 'Not running to',
+    cancelled: 'Destination',
   },
   finished: 'Journey finished',
   stops: 'Stops',

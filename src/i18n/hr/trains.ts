@@ -27,7 +27,7 @@ export const trains = {
     scheduled: 'Polazak · {{time}}',
     running: 'Sljedeća stanica · {{time}}',
     arrived: 'Stigao · {{time}}',
-    cancelled: 'Ne vozi za odredište',
+    cancelled: 'Odredište',
   },
   finished: 'Vožnja je završila',
   stops: 'Stanice',

@@ -35,7 +35,12 @@ const TRAIN_MARKER = {
   accessibilityLabel: 'Train 745',
 };
 const CAMERA = { center: { lat: 43.5, lon: 16.44 }, zoom: 9 };
-const GOOGLE_CAMERA = { center: { latitude: 43.5, longitude: 16.44 }, zoom: 9, heading: 0, pitch: 0 };
+const GOOGLE_CAMERA = {
+  center: { latitude: 43.5, longitude: 16.44 },
+  zoom: 9,
+  heading: 0,
+  pitch: 0,
+};
 
 let props;
 
@@ -62,7 +67,9 @@ const updateProps = (changes) => screen.rerender(<GoogleMapView {...props} {...c
 it('uses the Google provider, with rail lines in its style', () => {
   expect(getMap().props).toMatchObject({
     provider: 'google',
-    customMapStyle: expect.arrayContaining([expect.objectContaining({ featureType: 'transit.line' })]),
+    customMapStyle: expect.arrayContaining([
+      expect.objectContaining({ featureType: 'transit.line' }),
+    ]),
   });
 });
 

@@ -1,6 +1,10 @@
-import { STATIONS } from '../../../dev/fakeApi/timetableRoutes';
-import { buildTrain } from '../../../dev/fakeApi/trainRoutes';
-import { findTrainsByNumber, findTrainsByStation, parseTrainNumber } from '../trainSearch';
+import { STATIONS } from '../dev/fakeApi/timetableRoutes';
+import { buildTrain } from '../dev/fakeApi/trainRoutes';
+import {
+  findTrainsByNumber,
+  findTrainsByStation,
+  parseTrainNumber,
+} from '../src/domain/trainSearch';
 
 const DEPARTURE = '2026-10-27T15:30:00+01:00';
 
@@ -19,7 +23,9 @@ it.each([
 });
 
 it('lists the exact number once, before the running trains that start with it', () => {
-  const [exact, longer, other] = ['74', '745', '174'].map((number) => buildTrain(number, DEPARTURE));
+  const [exact, longer, other] = ['74', '745', '174'].map((number) =>
+    buildTrain(number, DEPARTURE),
+  );
 
   expect(getNumbers(findTrainsByNumber([other, longer, exact], [exact], '74'))).toEqual([
     '74',

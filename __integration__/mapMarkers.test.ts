@@ -1,7 +1,7 @@
-import { buildTrain, delayTrain } from '../../../dev/fakeApi/trainRoutes';
-import { i18n } from '../../i18n';
-import { getMapMarkers, getMarkerTone, getRemainingPath } from '../mapMarkers';
-import { MINUTE_MS } from '../time';
+import { buildTrain, delayTrain } from '../dev/fakeApi/trainRoutes';
+import { i18n } from '../src/i18n';
+import { getMapMarkers, getMarkerTone, getRemainingPath } from '../src/domain/mapMarkers';
+import { MINUTE_MS } from '../src/domain/time';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
 const FAST_TRAIN = buildTrain('702', '2026-10-27T15:30:00+01:00');
@@ -20,7 +20,11 @@ function getAppearances(kind, content, zoom) {
 }
 
 function getTrainSizes(content, zoom) {
-  const appearances = getAppearances('train', { trains: [NEARBY_TRAIN, FAST_TRAIN], ...content }, zoom);
+  const appearances = getAppearances(
+    'train',
+    { trains: [NEARBY_TRAIN, FAST_TRAIN], ...content },
+    zoom,
+  );
   return Object.fromEntries(appearances.map(({ number, size }) => [number, size]));
 }
 
@@ -53,7 +57,10 @@ it('labels both trains once the zoom separates them', () => {
 });
 
 it('never shrinks the selected train', () => {
-  expect(getTrainSizes({ selectedTrain: NEARBY_TRAIN }, 7)).toEqual({ 702: 'dot', 4102: 'selected' });
+  expect(getTrainSizes({ selectedTrain: NEARBY_TRAIN }, 7)).toEqual({
+    702: 'dot',
+    4102: 'selected',
+  });
 });
 
 it("shows the selected train's stops", () => {

@@ -1,6 +1,6 @@
-import { buildTrain, delayTrain } from '../../../dev/fakeApi/trainRoutes';
-import { formatTime, MINUTE_MS } from '../time';
-import { getInitialStopIndex, getStopStatuses } from '../trainStops';
+import { buildTrain, delayTrain } from '../dev/fakeApi/trainRoutes';
+import { formatTime, MINUTE_MS } from '../src/domain/time';
+import { getInitialStopIndex, getStopStatuses } from '../src/domain/trainStops';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
 const TRAIN = buildTrain('702', '2026-10-27T15:30:00+01:00');
@@ -63,7 +63,11 @@ it.each([
 it("marks one call each when the train calls at the passenger's station twice", () => {
   const stops = ['a', 'b', 'a', 'c', 'a'].map((stationId) => ({ ...TRAIN.stops[1], stationId }));
 
-  const statuses = getStopStatuses({ ...TRAIN, stops }, { fromStationId: 'a', toStationId: 'c' }, NOW);
+  const statuses = getStopStatuses(
+    { ...TRAIN, stops },
+    { fromStationId: 'a', toStationId: 'c' },
+    NOW,
+  );
 
   expect(statuses.map(({ passengerRole }) => passengerRole)).toEqual([
     null,
