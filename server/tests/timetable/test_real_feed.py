@@ -5,6 +5,8 @@ from datetime import date, time
 from itertools import groupby
 from operator import itemgetter
 
+from sqlalchemy import text
+
 from peron.clock import get_instant
 from peron.feeds.download import Download
 from peron.timetable.importer import import_timetable
@@ -21,6 +23,8 @@ async def test_search_matches_every_expected_case(
     for date_text, date_cases in groupby(sorted(cases, key=get_date), key=get_date):
         clock.set_time(get_instant(date.fromisoformat(date_text), time(12)))
         async with session_factory.begin() as session:
+            # Ending the previous window's trains would double the time of each import.
+            await session.execute(text("TRUNCATE train, stop_time CASCADE"))
             await import_timetable(session, download, clock.now())
         for case in date_cases:
             parameters = {name: case[name] for name in ("from", "to", "date")}
