@@ -50,14 +50,14 @@ test('a trip under works leads to its notice', async ({ page }) => {
 });
 
 test("the dev panel's traffic status reaches the notices", async ({ page, control }) => {
+  // The worker's poll and the app's 30-second refresh both have to run.
+  test.slow();
   await control.update({ trafficStatus: 'normal' });
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/notices');
 
   await page.getByLabel('Severe', { exact: true }).click();
 
-  // The worker's poll and the app's 30-second refresh both have to run.
-  test.slow();
   await expect(page.frameLocator('iframe').getByLabel(/Traffic suspended/)).toBeVisible({
     timeout: 90_000,
   });

@@ -62,3 +62,15 @@ scene('notices of a trip and its train', async ({ page, t, capture }) => {
   await page.getByLabel(`${t('notices.worksOnLine')}, Karlovac`).waitFor();
   await capture('train-notices');
 });
+
+scene('several notices of a train', async ({ page, api, t, capture }) => {
+  const notices = (await api.GET('/notices')).data?.notices ?? [];
+  const trains = (await api.GET('/trains')).data?.trains ?? [];
+  const tripId = trains[0]?.tripId;
+  await overrideResponse(page, `/trains/${tripId}`, {
+    noticeIds: notices.filter(({ active }) => active).map(({ id }) => id),
+  });
+  await page.goto(`/train/${tripId}`);
+  await page.getByLabel(`${t('notices.worksOnLine')}, `).click();
+  await capture('train-notices-sheet');
+});

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/domain/time';
+import { combineDateAndTime, DAY_MS, getDate } from '../../src/domain/time';
 import { updateDeviceSettings } from '../support/device';
 import { failRequests, overrideResponse, scene, stallRequests } from './scene';
 
@@ -35,6 +35,13 @@ scene('station board, online and offline', async ({ page, t, capture }) => {
   await page.reload();
   await page.getByText(t('stations.outdatedBoardMessage')).waitFor();
   await capture('station-board-outdated');
+});
+
+scene('station board before midnight', async ({ page, t, capture }) => {
+  await page.clock.setFixedTime(combineDateAndTime(getDate(Date.now()), '23:50'));
+  await page.goto('/stations/karlovac');
+  await page.getByText(t('common.tomorrow')).waitFor();
+  await capture('station-board-midnight');
 });
 
 scene('station board without live data', async ({ page, t, capture }) => {

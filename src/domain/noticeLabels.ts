@@ -4,9 +4,9 @@ import { formatDate } from './dateLabels';
 import { findRemainingPeriod, getNoticePhase, type Notice, type NoticePeriod } from './notices';
 import { getDate } from './time';
 
-/** Returns the title without its dates, with en dashes between the stations. */
+/** Returns the title without its dates, with en dashes between stations and spaced slashes. */
 export function formatNoticeHeading(notice: Notice): string {
-  return notice.heading.replaceAll(' - ', ' – ');
+  return notice.heading.replaceAll(' - ', ' – ').replace(/ ?\/ ?/g, ' / ');
 }
 
 function formatValidity(notice: Notice, now: number, t: TFunction): string {

@@ -11,7 +11,7 @@ import { useStation } from '../hooks/stations/useStationsQuery';
 import { useTimetableShortcut } from '../hooks/stations/useTimetableShortcut';
 import { getErrorCode } from '../lib/apiError';
 import type { StationsStackParams } from '../lib/routeParams';
-import { SPACING } from '../theme';
+import { SPACING, useIsCompactLayout } from '../theme';
 
 export function StationBoardScreen({
   navigation,
@@ -24,6 +24,9 @@ export function StationBoardScreen({
   const listedStation = useStation(stationId);
   const station = isUnknown ? undefined : (board?.station ?? listedStation);
   const searchTimetable = useTimetableShortcut(station);
+  const title = station?.name ?? t('stations.boardTitle');
+  // A compact header puts the title beside the buttons, which leaves the height to the rows.
+  const isCompact = useIsCompactLayout();
 
   function openStationSearch(): void {
     navigation.popTo('StationSearch');
@@ -33,12 +36,15 @@ export function StationBoardScreen({
     <Page>
       <PageHeader
         variant="hero"
+        title={isCompact ? title : undefined}
         onBack={openStationSearch}
         actions={station && <StarButton stationId={stationId} />}
       >
-        <Text role="heading" variant="display" color="headerText">
-          {station?.name ?? t('stations.boardTitle')}
-        </Text>
+        {!isCompact && (
+          <Text role="heading" variant="display" color="headerText">
+            {title}
+          </Text>
+        )}
         {station && (
           <View style={styles.shortcuts}>
             <HeaderButton label={t('stations.fromHere')} onPress={() => searchTimetable('from')} />

@@ -1,6 +1,6 @@
 import { buildNotice, buildPeriod } from '../../../dev/fakeApi/noticeRoutes';
 import { i18n } from '../../i18n';
-import { formatNoticePeriod, formatNoticeSummary } from '../noticeLabels';
+import { formatNoticeHeading, formatNoticePeriod, formatNoticeSummary } from '../noticeLabels';
 import { getLatestNotices, getNoticePhase, isNoticeCheckStale } from '../notices';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
@@ -73,4 +73,10 @@ it.each([
   [null, 'Mon 2 Nov – until further notice'],
 ])('formatNoticePeriod describes 2026-11-02..%s as "%s"', (lastDate, expected) => {
   expect(formatNoticePeriod(buildPeriod('2026-11-02', lastDate), i18n.t)).toBe(expected);
+});
+
+it('formatNoticeHeading keeps the hyphen within a station name', () => {
+  const notice = buildNotice('Novska - Nova Kapela-Batrina/Pleternica - Požega');
+
+  expect(formatNoticeHeading(notice)).toBe('Novska – Nova Kapela-Batrina / Pleternica – Požega');
 });

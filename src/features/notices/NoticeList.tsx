@@ -36,6 +36,12 @@ export function NoticeList({ filter, noticeId, now, onShowAll }: NoticeListProps
   const { isRefreshing, refresh } = useRefresh(query.refetch);
   const [expandedIds, setExpandedIds] = useState(noticeId ? [noticeId] : []);
   const notices = query.data?.notices ?? [];
+  const [openedAt] = useState(now);
+  // A cached list can be older than the notice, so only a later response shows that it is missing.
+  const isNoticeMissing =
+    noticeId !== undefined &&
+    query.dataUpdatedAt >= openedAt &&
+    !notices.some(({ id }) => id === noticeId);
 
   function toggleNotice(id: string): void {
     setExpandedIds((ids) =>
@@ -97,7 +103,7 @@ export function NoticeList({ filter, noticeId, now, onShowAll }: NoticeListProps
             connection={connection}
             checkedAt={query.data.checkedAt}
             now={now}
-            isNoticeMissing={noticeId !== undefined && !notices.some(({ id }) => id === noticeId)}
+            isNoticeMissing={isNoticeMissing}
           />
         )
       }

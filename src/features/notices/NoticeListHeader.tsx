@@ -29,7 +29,10 @@ export function NoticeListHeader({
   const isConnected = connection.state === 'connected';
   const time = checkedAt && formatDateTime(checkedAt, now);
   const isStale = checkedAt !== null && isNoticeCheckStale(checkedAt, now);
-  const captions = [time && !isStale && t('notices.checked', { time }), time && timeZoneLabel];
+  const freshnessParts = [
+    time && !isStale && t('notices.checked', { time }),
+    time && timeZoneLabel,
+  ];
   return (
     <View style={styles.header}>
       <ConnectionBanner {...connection} />
@@ -39,11 +42,24 @@ export function NoticeListHeader({
       {isConnected && isNoticeMissing && (
         <Banner tone="neutral" icon="information-circle-outline" message={t('notices.missing')} />
       )}
-      <Text variant="caption" color="secondaryText">
-        {[t('notices.source'), ...captions].filter(Boolean).join(' · ')}
-      </Text>
+      <View style={styles.captions}>
+        <Text variant="caption" color="secondaryText">
+          {t('notices.source')}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {freshnessParts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.sm, marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, marginBottom: SPACING.sm },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

@@ -1,7 +1,7 @@
 export const notices = {
   title: 'Notices',
   filter: { active: 'Active', all: 'All' },
-  source: 'Published by HŽ Putnički prijevoz, in Croatian only',
+  source: 'From HŽPP, in Croatian only',
   checked: 'Checked {{time}}',
   stale: 'Last checked {{time}}. There may be newer notices.',
   missing: "That notice isn't in the list. It may have been withdrawn.",

@@ -13,7 +13,7 @@ export const stations = {
   toHere: 'Trains to here',
   addStar: 'Star this station',
   removeStar: 'Remove star',
-  starAdded: 'Starred. It now comes first when you pick a station.',
+  starAdded: 'Starred. It now comes first in station lists.',
   starRemoved: 'Star removed',
   track: 'Track {{track}}',
   possiblyArrived: 'May have arrived',
@@ -21,7 +21,7 @@ export const stations = {
   spokenArrivingBus: 'Bus {{number}} from {{origin}}',
   boardEnd: 'Showing trains until {{time}}',
   emptyBoardTitle: { departures: 'No departures', arrivals: 'No arrivals' },
-  emptyBoardMessage: 'None is due here in the next 24 hours. The timetable covers later days.',
+  emptyBoardMessage: 'No train is due in the next 24 hours. Check the timetable for later days.',
   searchTimetable: 'Search the timetable',
   outdatedBoardMessage:
     "The board saved on your phone has no later trains. It will update as soon as you're back online.",

@@ -1,7 +1,7 @@
 export const notices = {
   title: 'Obavijesti',
   filter: { active: 'Na snazi', all: 'Sve' },
-  source: 'Objavljuje HŽ Putnički prijevoz',
+  source: 'Izvor: HŽPP',
   checked: 'Provjereno {{time}}',
   stale: 'Posljednja provjera: {{time}}. Možda postoje novije obavijesti.',
   missing: 'Te obavijesti nema na popisu. Možda je povučena.',
