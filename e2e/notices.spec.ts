@@ -6,18 +6,18 @@ const EXPIRED_HEADING = 'Pula – Vodnjan – Kanfanar';
 
 test('"All" adds the notices that are not active', async ({ page }) => {
   await page.goto('/notices');
-  await page.getByLabel(CLOSURE_HEADING).waitFor();
-  await expect(page.getByLabel(EXPIRED_HEADING)).toBeHidden();
+  await page.getByRole('button', { name: CLOSURE_HEADING }).waitFor();
+  await expect(page.getByRole('button', { name: EXPIRED_HEADING })).toBeHidden();
 
   await page.getByLabel('All', { exact: true }).click();
 
-  await expect(page.getByLabel(EXPIRED_HEADING)).toHaveAccessibleName(/ended/);
+  await expect(page.getByRole('button', { name: EXPIRED_HEADING })).toHaveAccessibleName(/ended/);
 });
 
 test("a notice shows the operator's HTML as plain text and links", async ({ page }) => {
   await page.goto('/notices');
 
-  await page.getByLabel(CLOSURE_HEADING).click();
+  await page.getByRole('button', { name: CLOSURE_HEADING }).click();
 
   await expect(page.getByText(/pruga između Duge Rese i Oštarija od/)).toBeVisible();
   await expect(page.getByRole('link', { name: 'popis vlakova' })).toBeVisible();
@@ -58,7 +58,9 @@ test("the dev panel's traffic status reaches the notices", async ({ page, contro
 
   await page.getByLabel('Severe', { exact: true }).click();
 
-  await expect(page.frameLocator('iframe').getByLabel(/Traffic suspended/)).toBeVisible({
+  await expect(
+    page.frameLocator('iframe').getByRole('button', { name: /Traffic suspended/ }),
+  ).toBeVisible({
     timeout: 90_000,
   });
 });

@@ -4,14 +4,14 @@ import { failRequests, overrideResponse, scene, stallRequests } from './scene';
 
 scene('notices, online and offline', async ({ page, t, capture }) => {
   await page.goto('/notices');
-  await page.getByLabel(/^Karlovac – /).click();
+  await page.getByRole('button', { name: /^Karlovac – / }).click();
   await capture('notices');
 
-  await page.getByLabel(/^Karlovac – /).click();
+  await page.getByRole('button', { name: /^Karlovac – / }).click();
   await page.getByLabel(t('notices.filter.all'), { exact: true }).click();
   await capture('notices-all');
 
-  await page.getByLabel(/^Knin – /).click();
+  await page.getByRole('button', { name: /^Knin – / }).click();
   await updateDeviceSettings(page, { isOffline: true });
   await capture('notices-offline');
 });
@@ -41,14 +41,14 @@ scene('notices that were never read', async ({ page, t, capture }) => {
 scene('notices while loading', async ({ page, t, capture }) => {
   await stallRequests(page, '/notices');
   await page.goto('/notices');
-  await page.getByLabel(t('common.loading')).waitFor();
+  await page.getByRole('progressbar').waitFor();
   await capture('notices-loading');
 });
 
 scene('notices after an error', async ({ page, t, capture }) => {
   await failRequests(page, '/notices');
   await page.goto('/notices');
-  await page.getByText(t('common.errorTitle')).waitFor();
+  await page.getByRole('heading', { name: t('common.errorTitle') }).waitFor();
   await capture('notices-error');
 });
 

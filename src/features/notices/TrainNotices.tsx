@@ -7,7 +7,7 @@ import { Dialog, Icon, ListGroup, Text, Touchable } from '../../components/ui';
 import { formatNoticeHeading } from '../../domain/noticeLabels';
 import { useNow } from '../../hooks/app/useNow';
 import { useNoticesQuery } from '../../hooks/notices/useNoticesQuery';
-import { createThemedStyles, RADIUS, SIZES, SPACING } from '../../theme';
+import { createThemedStyles, RADIUS, SIZES } from '../../theme';
 import { NoticeRow } from './NoticeRow';
 
 /**
