@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBoardRow } from '../dev/fakeApi/boardRoutes';
 import { Refusal } from '../dev/fakeApi/FakeApi';
-import { DAY_MS, MINUTE_MS } from '../src/domain/time';
 import * as delayModule from '../src/domain/delay';
+import { DAY_MS, MINUTE_MS } from '../src/domain/time';
 import { advanceTime, device, launchApp, press, restartApp, typeText } from './support/app';
 
 const BOARD_PATH = 'stations/karlovac';
@@ -13,6 +13,11 @@ const POLL_INTERVAL_MS = 30_000;
 async function openBoard(...departures) {
   device.backend.board.departures = departures;
   await launchApp(BOARD_PATH);
+}
+
+async function openStationsTab() {
+  fireEvent.press(screen.getByText('Stations'));
+  await advanceTime();
 }
 
 function buildDeparture(overrides = {}) {
@@ -215,7 +220,7 @@ describe('board states', () => {
 describe('shortcuts into Timetable', () => {
   it('fills the destination, and closes an open result', async () => {
     await launchApp('timetable/rijeka/cakovec');
-    await press(/^Stations/);
+    await openStationsTab();
     await press('Karlovac');
 
     await press('Trains to here');
@@ -226,7 +231,7 @@ describe('shortcuts into Timetable', () => {
   it('never puts the station in both fields', async () => {
     await openBoard();
     await press('Trains to here');
-    await press(/^Stations/);
+    await openStationsTab();
 
     await press('Trains from here');
 

@@ -1,5 +1,5 @@
-import { buildBoardRow } from '../../../dev/fakeApi/boardRoutes';
-import { getBoardDays } from '../board';
+import { buildBoardRow } from '../dev/fakeApi/boardRoutes';
+import { getBoardDays } from '../src/domain/board';
 
 function getNumbersByDate(rows, now: string) {
   return Object.fromEntries(
