@@ -1,6 +1,10 @@
 import { buildNotice, buildPeriod } from '../dev/fakeApi/noticeRoutes';
 import { i18n } from '../src/i18n';
-import { formatNoticeHeading, formatNoticePeriod, formatNoticeSummary } from '../src/domain/noticeLabels';
+import {
+  formatNoticeHeading,
+  formatNoticePeriod,
+  formatNoticeSummary,
+} from '../src/domain/noticeLabels';
 import { getLatestNotices, getNoticePhase, isNoticeCheckStale } from '../src/domain/notices';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
