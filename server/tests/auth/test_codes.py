@@ -168,3 +168,10 @@ async def test_cleanup_deletes_only_expired_rows(
 
     assert await session.scalar(select(func.count()).select_from(EmailCode)) == 0
     assert await session.scalar(select(func.count()).select_from(AuthSession)) == 1
+
+
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?a=0A?=", "=?x?b?!?="])
+async def test_email_with_an_encoded_word_is_refused(client, local_part):
+    response = await client.post("/auth/codes", json={"email": f"{local_part}@example.com"})
+
+    assert get_refusal(response) == (422, "email_invalid")

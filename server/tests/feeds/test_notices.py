@@ -77,3 +77,8 @@ def test_parse_line_names_splits_lines_and_keeps_hyphenated_names():
 
 def test_remove_title_dates_keeps_other_parentheses():
     assert remove_title_dates("Knin (kolodvor) (2. - 6.11.)") == "Knin (kolodvor)"
+
+
+def test_markup_that_the_parser_rejects_raises_feed_error():
+    with pytest.raises(FeedError, match="the notices page"):
+        parse_notices_page(b"<![unknown section]>", "https://feeds.test/notices")

@@ -18,6 +18,9 @@ def parse_email(text: str) -> str:
         address = validate_email(text.strip().lower(), check_deliverability=False)
     except EmailNotValidError:
         raise build_field_error(ErrorCode.EMAIL_INVALID, "expected an email address") from None
+    # The mail library would decode an RFC 2047 encoded word in the To header.
+    if "=?" in address.normalized:
+        raise build_field_error(ErrorCode.EMAIL_INVALID, 'expected an address without "=?"')
     return address.ascii_email or address.normalized
 
 

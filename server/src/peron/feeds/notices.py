@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from urllib.parse import urljoin, urlsplit
 
 import structlog
-from bs4 import BeautifulSoup, Tag
+from bs4 import BeautifulSoup, ParserRejectedMarkup, Tag
 
 from peron.feeds.errors import FeedError
 from peron.feeds.notice_dates import TITLE_DATES
@@ -36,7 +36,10 @@ class FeedNotice:
 
 def parse_notices_page(html: bytes, page_url: str) -> list[FeedNotice]:
     """Returns the notices in page order. Raises FeedError when the page has none."""
-    items = BeautifulSoup(html, "html.parser", from_encoding="utf-8").select(ITEM_SELECTOR)
+    try:
+        items = BeautifulSoup(html, "html.parser", from_encoding="utf-8").select(ITEM_SELECTOR)
+    except ParserRejectedMarkup as error:
+        raise FeedError("the notices page is not HTML") from error
     notices = [notice for item in items if (notice := _parse_item(item, page_url))]
     if not notices:
         raise FeedError(
