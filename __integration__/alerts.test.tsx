@@ -164,6 +164,15 @@ describe('the permission', () => {
     expect(device.notifier.promptCount).toBe(1);
   });
 
+  it('can be requested from Profile, which then drops its explanation', async () => {
+    await launchSignedIn('profile');
+
+    await press(/^Allow notifications/);
+
+    expect(device.notifier.promptCount).toBe(1);
+    expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  });
+
   it('is explained after a refusal, with a link to the settings', async () => {
     device.notifier.promptResult = 'blocked';
     await turnOnTrainAlerts();

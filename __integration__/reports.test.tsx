@@ -3,6 +3,7 @@ import { impactAsync } from 'expo-haptics';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
 import { buildReport } from '../dev/fakeApi/reportRoutes';
+import { delayTrain } from '../dev/fakeApi/trainRoutes';
 import { LIGHT_COLORS } from '../src/theme';
 import {
   advanceTime,
@@ -139,6 +140,17 @@ describe('live updates', () => {
     await sendServerMessage({ type: 'report', report: REPORT });
 
     expect(screen.getAllByText(REPORT.text)).toHaveLength(1);
+  });
+
+  it('refetches the train after a reconnect', async () => {
+    await launchApp(TRAIN_PATH);
+    await advanceTime(10_000);
+    await dropSocket();
+    device.backend.trains.runs = [delayTrain(TRAIN, 12)];
+
+    await advanceTime(1300);
+
+    expect(screen.getByText('+12 min')).toBeOnTheScreen();
   });
 
   it('polls every 30 seconds while the socket is down', async () => {

@@ -70,6 +70,19 @@ describe('Ride Confirm', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
+  it('starts no ride when the user leaves while locating', async () => {
+    const { location } = device;
+    location.getCurrentPosition.mockReturnValue(
+      new Promise((resolve) => setTimeout(() => resolve(location.position), 5000)),
+    );
+    await startRide();
+
+    await press('Back');
+    await advanceTime(5000);
+
+    expect(getRideRequests()).toEqual([]);
+  });
+
   it.each([
     ['train_not_departed', "This train hasn't left yet"],
     ['train_finished', 'This train has arrived'],

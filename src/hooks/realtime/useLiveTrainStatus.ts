@@ -16,10 +16,13 @@ export function useLiveTrainStatus(tripId: string): void {
   useTrainSubscription(tripId);
 
   useRealtimeEvents((event) => {
+    const queryKey = getTrainQueryKey(tripId);
+    if (event.type === 'subscribed' && event.tripId === tripId) {
+ void queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false });
+}
     if (event.type !== 'status' || event.tripStatus.tripId !== tripId) return;
     queryClient.setQueriesData<TrainDetail>(
-      { queryKey: getTrainQueryKey(tripId) },
-      (train) => train && applyTrainStatus(train, event.tripStatus),
+{ queryKey }, (train) => train && applyTrainStatus(train, event.tripStatus),
     );
     setIsRefetchDue(true);
   });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getResponseData } from '../../services/api/client';
 import { useServices } from '../../services/context';
@@ -30,12 +30,21 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const setActiveRide = useSetActiveRide();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function confirmRide(): Promise<Outcome> {
     const permission = await location.requestPermission();
     if (permission !== 'granted') return permission;
     const position = await location.getCurrentPosition();
-    if (!position) return 'noPosition';
+    // Leaving the screen cancels the attempt, so a late position must not start a ride.
+    if (!position || !isMounted.current) return 'noPosition';
     const ride = await getResponseData(api.POST('/rides', { body: { tripId, ...position } }));
     void setActiveRide(ride);
     playConfirmationHaptic();
