@@ -208,7 +208,7 @@ describe('flagging', () => {
     await launchSignedIn(REPORTS_PATH);
     await press('Flag report: Crowded');
     await press('Flag report');
-    expect(screen.getByText('Flagged')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Flagged')).toBeOnTheScreen();
 
     await sendServerMessage({ type: 'report_hidden', id: REPORT.id, tripId: TRAIN.tripId });
 

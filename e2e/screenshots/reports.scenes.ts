@@ -29,7 +29,7 @@ scene('reports and flagging', async ({ page, t, capture }) => {
   });
   await overrideResponse(page, reportsPath, { reports });
   await openReports();
-  await page.getByText(t('reports.flagged')).waitFor();
+  await page.getByLabel(t('reports.flagged')).waitFor();
   await capture('reports');
 
   await getButton(page, t('reports.flag', { label: t('reports.types.crowded') })).click();

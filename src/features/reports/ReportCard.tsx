@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ReportSummary } from '../../components/report/ReportSummary';
-import { Badge, IconButton, Surface } from '../../components/ui';
+import { Badge, Icon, IconButton, Surface } from '../../components/ui';
 import { isReportOutdated, type Report } from '../../domain/reports';
 import { createThemedStyles, SPACING } from '../../theme';
 
@@ -23,7 +23,7 @@ export const ReportCard = memo(function ReportCard({
 
   function renderTrailing(): ReactElement {
     if (report.isOwn) return <Badge tone="primary" label={t('reports.own')} />;
-    if (report.isFlagged) return <Badge tone="neutral" icon="flag" label={t('reports.flagged')} />;
+    if (report.isFlagged) { return <View accessible role="img" accessibilityLabel={t('reports.flagged')}><Icon name="flag" size={21} color="secondaryText" /></View>; }
     return (
       <View style={styles.flagButton}>
         <IconButton

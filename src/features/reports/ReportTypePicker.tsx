@@ -8,6 +8,8 @@ import { REPORT_TYPES, type ReportType } from '../../domain/reports';
 import { createThemedStyles, RADIUS, SIZES, SPACING } from '../../theme';
 
 const MIN_TWO_COLUMN_WIDTH = 300;
+/** The zero-width space lets "Cancelled/stopped" wrap between its words. */
+const BREAKABLE_SLASH = '/\u200B';
 
 interface ReportTypePickerProps {
   value: ReportType | undefined;
@@ -43,7 +45,7 @@ export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): Re
                 color={isSelected ? 'primaryText' : 'text'}
                 style={styles.label}
               >
-                {label}
+                {label.replace('/', BREAKABLE_SLASH)}
               </Text>
             </Touchable>
           </View>
@@ -61,8 +63,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
+    gap: 6,
+    paddingLeft: 10,
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,

@@ -69,6 +69,6 @@ export function ActiveRideActions({ ride, onReportPosted }: ActiveRideActionsPro
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  endButton: { flexShrink: 1, maxWidth: '50%', paddingHorizontal: SPACING.md },
+  endButton: { flexShrink: 1, minWidth: '33%', maxWidth: '50%', paddingHorizontal: SPACING.md },
   postButton: { flex: 1, paddingHorizontal: SPACING.md },
 });
