@@ -52,12 +52,14 @@ export function TrainDetailScreen({
       />
       <View style={styles.toolbar}>
         <ConnectionBanner {...connection} />
-        {train.noticeIds.length > 0 && <TrainNotices noticeIds={train.noticeIds} />}
         <TrainDetailTabs
           tab={tab}
           reportCount={reportsQuery.data?.length ?? train.reportCount}
           onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
         />
+        {tab === 'stops' && train.noticeIds.length > 0 && (
+          <TrainNotices noticeIds={train.noticeIds} />
+        )}
       </View>
       {tab === 'reports' ? (
         <ReportList query={reportsQuery} />

@@ -1,6 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
@@ -20,6 +28,18 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A dialog's text field is at its end, which the keyboard would push out of view.
+  const scrollToTextField = useCallback(() => {
+    if (Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd();
+  }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToTextField);
+    return () => subscription.remove();
+  }, [scrollToTextField]);
+
   return (
     <Modal
       transparent
@@ -41,6 +61,8 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
         />
         <View style={styles.sheet}>
           <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollToTextField}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !footer && bottomPadding]}

@@ -23,7 +23,13 @@ export const ReportCard = memo(function ReportCard({
 
   function renderTrailing(): ReactElement {
     if (report.isOwn) return <Badge tone="primary" label={t('reports.own')} />;
-    if (report.isFlagged) { return <View accessible role="img" accessibilityLabel={t('reports.flagged')}><Icon name="flag" size={21} color="secondaryText" /></View>; }
+    if (report.isFlagged) {
+      return (
+        <View accessible role="img" accessibilityLabel={t('reports.flagged')}>
+          <Icon name="flag" size={21} color="secondaryText" />
+        </View>
+      );
+    }
     return (
       <View style={styles.flagButton}>
         <IconButton

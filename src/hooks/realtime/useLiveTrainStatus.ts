@@ -18,11 +18,15 @@ export function useLiveTrainStatus(tripId: string): void {
   useRealtimeEvents((event) => {
     const queryKey = getTrainQueryKey(tripId);
     if (event.type === 'subscribed' && event.tripId === tripId) {
- void queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false });
-}
+      void queryClient.refetchQueries(
+        { queryKey, type: 'active', stale: true },
+        { cancelRefetch: false },
+      );
+    }
     if (event.type !== 'status' || event.tripStatus.tripId !== tripId) return;
     queryClient.setQueriesData<TrainDetail>(
-{ queryKey }, (train) => train && applyTrainStatus(train, event.tripStatus),
+      { queryKey },
+      (train) => train && applyTrainStatus(train, event.tripStatus),
     );
     setIsRefetchDue(true);
   });
