@@ -13,7 +13,7 @@ const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
 const AUDITED_WIDTH = 390;
-const LAYOUT_SETTLE_TIME_MS = 150;
+const LAYOUT_FRAME_COUNT = 6;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function expectNoAccessibilityViolations(page: Page): Promise<void> {
@@ -29,6 +29,13 @@ async function expectNoAccessibilityViolations(page: Page): Promise<void> {
     .toEqual([]);
 }
 
+/** A new size or theme takes several frames: its event, the render, `onLayout` and a second render. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
+  }, LAYOUT_FRAME_COUNT);
+}
+
 async function captureVariants(page: Page, name: string, language: string): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
@@ -36,7 +43,7 @@ async function captureVariants(page: Page, name: string, language: string): Prom
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_SETTLE_TIME_MS);
+      await waitForLayout(page);
       await page.screenshot({
         path: `screenshots/${width}-${colorScheme}-${language}/${name}.png`,
       });

@@ -8,7 +8,6 @@ declare module 'react-native-switch-selector' {
     initial: number;
     value: number;
     onPress: (value: number) => void;
-    disableValueChangeOnPress: boolean;
     hasPadding: boolean;
     valuePadding: number;
     height: number;

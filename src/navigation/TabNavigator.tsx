@@ -11,7 +11,7 @@ import type { TabParams } from '../lib/routeParams';
 import { MapScreen } from '../screens/MapScreen';
 import { NowScreen } from '../screens/NowScreen';
 import { TrainsScreen } from '../screens/TrainsScreen';
-import { FONT_FAMILIES, TYPOGRAPHY, useTheme } from '../theme';
+import { TYPOGRAPHY, useTheme } from '../theme';
 import { StationsNavigator } from './StationsNavigator';
 import { TimetableNavigator } from './TimetableNavigator';
 
@@ -50,11 +50,7 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         // Five labels cannot grow within the width of a phone.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: {
-          ...TYPOGRAPHY.caption,
-          fontFamily: FONT_FAMILIES.medium,
-          marginHorizontal: -4,
-        },
+        tabBarLabelStyle: TYPOGRAPHY.tab,
       }}
     >
       <Tab.Screen

@@ -93,6 +93,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 14, lineHeight: 19, fontFamily: FONT_FAMILIES.regular },
   badge: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.semibold },
   caption: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.regular },
+  tab: { fontSize: 11, lineHeight: 15, fontFamily: FONT_FAMILIES.medium },
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

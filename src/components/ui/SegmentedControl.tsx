@@ -26,6 +26,12 @@ export function SegmentedControl<Value>({
   const selectedIndex = options.findIndex((option) => option.value === value);
   const { fontSize } = TYPOGRAPHY.label;
 
+  // The library also calls this when `value` changes.
+  function selectOption(index: number): void {
+    const option = options[index];
+    if (option && index !== selectedIndex) onChange(option.value);
+  }
+
   return (
     <SwitchSelector
       options={options.map(({ label }, index) => ({
@@ -36,8 +42,7 @@ export function SegmentedControl<Value>({
       }))}
       initial={selectedIndex}
       value={selectedIndex}
-      onPress={(index) => options[index] && onChange(options[index].value)}
-      disableValueChangeOnPress
+      onPress={selectOption}
       hasPadding
       valuePadding={SPACING.xs}
       height={SIZES.touchTarget * Math.max(1, fontScale)}
