@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,9 +6,13 @@ import { StyleSheet } from 'react-native';
 import { TrainDirection } from '../../components/train/TrainDirection';
 import { TrainProgress } from '../../components/train/TrainProgress';
 import { LoadingPlaceholder, Surface, Text } from '../../components/ui';
-import { type Delay, formatSpokenDelay } from '../../domain/delay';
-import { formatTime } from '../../domain/time';
-import { getNextStopTime, getTrainDelay, hasDelayBadge, type Train } from '../../domain/trains';
+import type { Delay } from '../../domain/delay';
+import {
+  formatSpokenTrain,
+  formatTrainState,
+  getTrainDelay,
+  type Train,
+} from '../../domain/trains';
 import { getViewState } from '../../domain/viewState';
 import type { TodaysRuns } from '../../hooks/favourites/useTodaysRuns';
 import { FavouriteTitle } from '../favourites/FavouriteTitle';
@@ -17,30 +20,13 @@ import { formatFavouriteName } from '../favourites/formatFavouriteName';
 import { CardNote } from './CardNote';
 import { getFailureNote } from './getFailureNote';
 
-function formatRunStatus(run: Train, delay: Delay, t: TFunction): string {
-  if (run.state === 'finished') return t('trains.finished');
-  return t(`now.run.${run.state}`, {
-    station: run.nextStationName ?? run.originName,
-    time: formatTime(getNextStopTime(run, delay) ?? run.schedDep),
-  });
-}
-
 function RunCardView({ run, delay }: { run: Train; delay: Delay }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDelay = hasDelayBadge(run, delay);
-  const status = formatRunStatus(run, delay, t);
-  const spokenParts = [
-    t(run.category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
-      number: run.number,
-      destination: run.destinationName,
-    }),
-    hasDelay && formatSpokenDelay(delay, t),
-    status,
-  ];
+  const status = formatTrainState(run, delay, t);
   return (
     <Surface
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      accessibilityLabel={`${formatSpokenTrain(run, delay, t)}, ${status}`}
       onPress={() => navigation.navigate('TrainDetail', { tripId: run.tripId })}
       style={styles.card}
     >
@@ -71,7 +57,7 @@ export function FavouriteTrainCard({
 
   const note = getFailureNote(state, t) ?? {
     icon: 'moon-outline',
-    message: t('now.trainNotRunning'),
+    message: t('trains.notRunningTitle'),
   };
   return (
     <Surface

@@ -12,12 +12,6 @@ export const now = {
   noDepartures: 'No direct trains in the next 30 days',
   noLaterDepartures: 'No later direct train',
   cancelledDepartures: 'Cancelled: {{times}}',
-  trainNotRunning: 'Train not running today',
-  run: {
-    scheduled: 'Departs {{station}} at {{time}}',
-    running: 'Next stop {{station}} at {{time}}',
-    cancelled: 'Was due to leave {{station}} at {{time}}',
-  },
   seeAll: 'See all',
   traffic: {
     normal: 'Traffic is normal',

@@ -12,12 +12,6 @@ export const now = {
   noDepartures: 'Nema izravnih vlakova u sljedećih 30 dana',
   noLaterDepartures: 'Nema kasnijeg izravnog vlaka',
   cancelledDepartures: 'Otkazano: {{times}}',
-  trainNotRunning: 'Vlak danas ne vozi',
-  run: {
-    scheduled: 'Polazak u {{time}}, {{station}}',
-    running: 'Sljedeća stanica {{station}} u {{time}}',
-    cancelled: 'Trebao je krenuti u {{time}}, {{station}}',
-  },
   seeAll: 'Prikaži sve',
   traffic: {
     normal: 'Promet teče redovito',
