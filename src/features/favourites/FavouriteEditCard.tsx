@@ -18,7 +18,7 @@ export function FavouriteEditCard({ favourite }: { favourite: Favourite }): Reac
   return (
     <Surface style={styles.card}>
       <View style={[styles.row, styles.titleRow]}>
-        <View style={layout.fill}>
+        <View style={styles.title}>
           <FavouriteTitle favourite={favourite} />
         </View>
         <IconButton
@@ -52,5 +52,11 @@ const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   titleRow: { marginRight: -SPACING.md },
-  alertsRow: { minHeight: SIZES.button, borderTopWidth: 1, borderColor: colors.border },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+  alertsRow: {
+    minHeight: SIZES.button,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -6,7 +6,7 @@ import { ExpectedTime } from '../../components/train/ExpectedTime';
 import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
 import { PlaceholderBar, Text } from '../../components/ui';
 import type { TripStatus } from '../../domain/trips';
-import { SPACING } from '../../theme';
+import { SPACING, useIsCompactLayout } from '../../theme';
 
 interface DepartureCellProps extends TripStatus {
   /** "Tomorrow" or a date; null for a departure today. */
@@ -21,9 +21,15 @@ function DepartureCellView({
   dayLabel,
   hasDelay,
 }: DepartureCellProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.cell}>
-      <ExpectedTime scheduledAt={trip.schedDep} displayedAt={departureAt} delay={departureDelay} />
+    <View style={[styles.cell, isCompact && styles.compactCell]}>
+      <ExpectedTime
+        scheduledAt={trip.schedDep}
+        displayedAt={departureAt}
+        delay={departureDelay}
+        scheduledPosition={isCompact ? 'below' : 'after'}
+      />
       <View style={styles.badges}>
         <TrainNumberBadge number={trip.number} category={trip.category} />
         {hasDelay && <DelayBadge delay={departureDelay} />}
@@ -50,6 +56,18 @@ export function DepartureCellPlaceholder(): ReactElement {
 
 const styles = StyleSheet.create({
   cell: { gap: SPACING.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  compactCell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  badges: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   placeholder: { gap: SPACING.sm },
 });

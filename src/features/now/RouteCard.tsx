@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Surface } from '../../components/ui';
+import { layout, Surface } from '../../components/ui';
 import { formatDate } from '../../domain/dateLabels';
 import { NEXT_DEPARTURE_COUNT } from '../../domain/nextDepartures';
 import { formatTime, getDate, getDayDifference } from '../../domain/time';
 import type { TripStatus } from '../../domain/trips';
 import { getViewState, type ViewState } from '../../domain/viewState';
 import type { RouteDepartures } from '../../hooks/favourites/useNextDepartures';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
 import { FavouriteTitle } from '../favourites/FavouriteTitle';
 import { formatFavouriteName } from '../favourites/formatFavouriteName';
 import { formatSpokenTrip } from '../timetable/formatSpokenTrip';
@@ -26,7 +26,7 @@ function formatDayLabel(status: TripStatus, today: string, t: TFunction): string
 }
 
 function getNotes(
-  { departures, cancellations }: RouteDepartures,
+  { departures, cancellations, noticeIds }: RouteDepartures,
   lastDayState: ViewState<unknown>,
   t: TFunction,
 ): CardNoteProps[] {
@@ -40,7 +40,7 @@ function getNotes(
     const message = t('now.cancelledDepartures', { times });
     notes.push({ icon: 'close-circle', color: 'danger', message });
   }
-  if (departures.some(({ trip }) => trip.noticeIds.length > 0)) {
+  if (noticeIds.length > 0) {
     notes.push({ icon: 'construct-outline', color: 'warning', message: t('notices.worksOnLine') });
   }
   return notes;
@@ -57,6 +57,7 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
+  const isCompact = useIsCompactLayout();
   const { route, queries } = result;
   const lastDayQuery = queries.at(-1);
   const lastDayState = lastDayQuery ? getViewState(lastDayQuery) : ({ kind: 'loading' } as const);
@@ -92,11 +93,12 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
     <Surface accessibilityLabel={sentences.join('. ')} onPress={openResult} style={styles.card}>
       <FavouriteTitle favourite={route} />
       {cells.length > 0 && (
-        <View style={styles.cells}>
+        <View style={isCompact ? styles.rows : styles.columns}>
           {cells.map((cell, index) => (
-            <View key={cell.key} style={[styles.cell, index > 0 && styles.laterCell]}>
-              {cell}
-            </View>
+            <Fragment key={cell.key}>
+              {index > 0 && <View style={styles.divider} />}
+              <View style={!isCompact && layout.fill}>{cell}</View>
+            </Fragment>
           ))}
         </View>
       )}
@@ -109,7 +111,7 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingVertical: 14 },
-  cells: { flexDirection: 'row', gap: SPACING.sm },
-  cell: { flex: 1 },
-  laterCell: { paddingLeft: SPACING.md, borderLeftWidth: 1, borderColor: colors.border },
+  columns: { flexDirection: 'row', gap: 10 },
+  rows: { gap: SPACING.sm },
+  divider: { minWidth: 1, minHeight: 1, backgroundColor: colors.border },
 }));

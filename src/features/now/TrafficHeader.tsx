@@ -4,7 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, layout, PageHeader, Text, Touchable } from '../../components/ui';
+import {
+  Icon,
+  IconButton,
+  type IconName,
+  layout,
+  PageHeader,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { formatDateTime } from '../../domain/dateLabels';
 import {
   getTrafficSummary,
@@ -71,6 +79,14 @@ export function TrafficHeader(props: TrafficHeaderProps): ReactElement {
         <Text variant="heading" role="heading" color="headerText">
           {t('common.appName')}
         </Text>
+      }
+      actions={
+        <IconButton
+          variant="header"
+          icon="person-outline"
+          accessibilityLabel={t('now.profile')}
+          onPress={() => navigation.navigate('Profile')}
+        />
       }
     >
       <Touchable

@@ -202,3 +202,19 @@ it('reports each refused edit once', () =>
       edits.filter((edit) => !isAccepted(edit.favourite)).length,
     );
   }));
+
+it("removes only the signed-out account's edits from the device", async () => {
+  const simulation = new Simulation();
+  await simulation.restart();
+  for (const userId of USER_IDS) {
+    await simulation.switchAccount(userId);
+    simulation.edit({ type: 'add', favourite: { ...buildTrain('702'), alertsOn: false } });
+  }
+
+  await simulation.runtime.services.session.end();
+  await simulation.restart();
+
+  expect(simulation.runtime.store.getState().favouriteEdits.queue).toMatchObject([
+    { userId: 'ana' },
+  ]);
+});
