@@ -48,7 +48,8 @@ scene('Now with favourites', async ({ page, t, capture }) => {
 
 scene('Now with rare, missing and affected trains', async ({ page, t, capture }) => {
   const { api } = await signInNewUser(page);
-  await saveRoute(api, 'rijeka', ZAGREB_ID);
+  await saveRoute(api, 'karlovac', ZAGREB_ID);
+  await saveRoute(api, ZAGREB_ID, 'split');
   await saveRoute(api, ZAGREB_ID, 'bjelovar');
   await saveRoute(api, 'pula', 'split');
   await saveTrain(api, UNKNOWN_TRAIN_NUMBER);

@@ -6,12 +6,14 @@ import { ExpectedTime } from '../../components/train/ExpectedTime';
 import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
 import { PlaceholderBar, Text } from '../../components/ui';
 import type { TripStatus } from '../../domain/trips';
-import { SPACING, useIsCompactLayout } from '../../theme';
+import { SPACING } from '../../theme';
 
 interface DepartureCellProps extends TripStatus {
   /** "Tomorrow" or a date; null for a departure today. */
   dayLabel: string | null;
   hasDelay: boolean;
+  /** Lays the cell out across the card's full width, instead of as one of its columns. */
+  isRow: boolean;
 }
 
 function DepartureCellView({
@@ -20,17 +22,17 @@ function DepartureCellView({
   departureDelay,
   dayLabel,
   hasDelay,
+  isRow,
 }: DepartureCellProps): ReactElement {
-  const isCompact = useIsCompactLayout();
   return (
-    <View style={[styles.cell, isCompact && styles.compactCell]}>
+    <View style={isRow ? styles.row : styles.column}>
       <ExpectedTime
         scheduledAt={trip.schedDep}
         displayedAt={departureAt}
         delay={departureDelay}
-        scheduledPosition={isCompact ? 'below' : 'after'}
+        scheduledPosition={isRow ? 'below' : 'after'}
       />
-      <View style={styles.badges}>
+      <View style={[styles.badges, isRow && styles.rowBadges]}>
         <TrainNumberBadge number={trip.number} category={trip.category} />
         {hasDelay && <DelayBadge delay={departureDelay} />}
         {dayLabel !== null && (
@@ -45,9 +47,9 @@ function DepartureCellView({
 
 export const DepartureCell = memo(DepartureCellView);
 
-export function DepartureCellPlaceholder(): ReactElement {
+export function DepartureCellPlaceholder({ isRow }: { isRow?: boolean }): ReactElement {
   return (
-    <View style={styles.placeholder}>
+    <View style={isRow ? styles.row : styles.column}>
       <PlaceholderBar width={64} height={24} />
       <PlaceholderBar width={110} height={24} />
     </View>
@@ -55,19 +57,14 @@ export function DepartureCellPlaceholder(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { gap: SPACING.xs },
-  compactCell: {
+  column: { gap: SPACING.xs },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
-  badges: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  placeholder: { gap: SPACING.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  rowBadges: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
 });

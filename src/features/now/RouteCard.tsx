@@ -10,6 +10,7 @@ import { NEXT_DEPARTURE_COUNT } from '../../domain/nextDepartures';
 import { formatTime, getDate, getDayDifference } from '../../domain/time';
 import type { TripStatus } from '../../domain/trips';
 import { getViewState, type ViewState } from '../../domain/viewState';
+import { useLanguage } from '../../hooks/app/useLanguage';
 import type { RouteDepartures } from '../../hooks/favourites/useNextDepartures';
 import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
 import { FavouriteTitle } from '../favourites/FavouriteTitle';
@@ -57,7 +58,9 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
-  const isCompact = useIsCompactLayout();
+  const language = useLanguage();
+  // The Croatian delay labels are too long for half of a card's width.
+  const isRow = useIsCompactLayout() || language === 'hr';
   const { route, queries } = result;
   const lastDayQuery = queries.at(-1);
   const lastDayState = lastDayQuery ? getViewState(lastDayQuery) : ({ kind: 'loading' } as const);
@@ -69,10 +72,10 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
     return { ...status, dayLabel, hasDelay: !dayLabel || status.departureDelay !== 'unknown' };
   });
   const cells = departures.map((departure) => (
-    <DepartureCell key={departure.trip.tripId} {...departure} />
+    <DepartureCell key={departure.trip.tripId} {...departure} isRow={isRow} />
   ));
   while (lastDayState.kind === 'loading' && cells.length < NEXT_DEPARTURE_COUNT) {
-    cells.push(<DepartureCellPlaceholder key={cells.length} />);
+    cells.push(<DepartureCellPlaceholder key={cells.length} isRow={isRow} />);
   }
 
   const sentences = [
@@ -93,11 +96,11 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
     <Surface accessibilityLabel={sentences.join('. ')} onPress={openResult} style={styles.card}>
       <FavouriteTitle favourite={route} />
       {cells.length > 0 && (
-        <View style={isCompact ? styles.rows : styles.columns}>
+        <View style={isRow ? styles.rows : styles.columns}>
           {cells.map((cell, index) => (
             <Fragment key={cell.key}>
               {index > 0 && <View style={styles.divider} />}
-              <View style={!isCompact && layout.fill}>{cell}</View>
+              <View style={!isRow && layout.fill}>{cell}</View>
             </Fragment>
           ))}
         </View>

@@ -14,7 +14,7 @@ export const now = {
   cancelledDepartures: 'Otkazano: {{times}}',
   seeAll: 'Prikaži sve',
   traffic: {
-    normal: 'Promet teče redovito',
+    normal: 'Promet je redovit',
     disrupted: 'Promet je otežan',
     severe: 'Veliki poremećaji',
     unknown: 'Stanje nije poznato',
