@@ -38,6 +38,14 @@ describe('without favourites', () => {
     expect(screen.getByText('Where to?')).toBeOnTheScreen();
   });
 
+  it('opens Profile from the header', async () => {
+    await launchSignedIn();
+
+    await press('Profile');
+
+    expect(screen.getByLabelText('Sign out')).toBeOnTheScreen();
+  });
+
   it('offers a retry, not the empty state, when the favourites fail to load', async () => {
     device.backend.api.refuse('get', '/me/favourites', SERVER_ERROR);
 

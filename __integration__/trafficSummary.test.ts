@@ -1,5 +1,5 @@
-import { buildNotice } from '../../../dev/fakeApi/noticeRoutes';
-import { getTrafficSummary } from '../trafficSummary';
+import { buildNotice } from '../dev/fakeApi/noticeRoutes';
+import { getTrafficSummary } from '../src/domain/trafficSummary';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
 const STALE_CHECK_TIME = '2026-10-27T15:06:00+01:00';

@@ -1,5 +1,5 @@
-import { buildTrip, delayTrip } from '../../../dev/fakeApi/timetableRoutes';
-import { findNextDepartures } from '../nextDepartures';
+import { buildTrip, delayTrip } from '../dev/fakeApi/timetableRoutes';
+import { findNextDepartures } from '../src/domain/nextDepartures';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
 

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
-import { FakeDevice } from '../../../__integration__/support/FakeDevice';
-import { createRuntime } from '../../createRuntime';
-import { applyFavouriteEdit, getFavouriteKey } from '../../domain/favourites';
-import { getFavouritesQueryOptions } from '../../services/api/favourites';
-import { enqueueFavouriteEdit, selectFavouriteEdits } from '../favouriteEditsSlice';
-import { createFavouriteSync } from '../favouriteSync';
+import { createRuntime } from '../src/createRuntime';
+import { applyFavouriteEdit, getFavouriteKey } from '../src/domain/favourites';
+import { getFavouritesQueryOptions } from '../src/services/api/favourites';
+import { enqueueFavouriteEdit, selectFavouriteEdits } from '../src/store/favouriteEditsSlice';
+import { createFavouriteSync } from '../src/store/favouriteSync';
+import { FakeDevice } from './support/FakeDevice';
 
 const SEED = 20261027;
 const STORAGE_WRITE_TIME_MS = 20;
