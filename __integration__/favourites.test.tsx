@@ -52,7 +52,8 @@ describe('saving', () => {
     await launchSignedIn(RESULT_PATH);
 
     await press('Save route');
-    await press(/^Now, tab/);
+    fireEvent.press(screen.getByText('Now'));
+    await advanceTime();
 
     const card = screen.getByLabelText(ROUTE_CARD);
     expect(card.props.accessibilityLabel.match(/departs \S+/g)).toEqual([
