@@ -158,6 +158,22 @@ describe('a signed-in user', () => {
   });
 });
 
+it('stores no personal response that arrives after sign-out', async () => {
+  let sendResponse;
+  device.backend.api.handle(
+    'get',
+    '/moderation/reports',
+    () => new Promise((resolve) => (sendResponse = () => resolve({ reports: [] }))),
+  );
+  const user = await launchSignedIn('profile', { role: 'moderator' });
+  await press('Sign out');
+
+  sendResponse();
+  await advanceTime();
+
+  expect(await readAsyncStorage()).not.toContain(user.id);
+});
+
 describe('a 401', () => {
   beforeEach(async () => {
     await launchSignedIn('profile');

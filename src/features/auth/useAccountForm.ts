@@ -49,7 +49,6 @@ export function useAccountForm<Values extends Partial<AccountFormValues>>({
   async function sendValues(values: AccountFormValues): Promise<void> {
     try {
       await onSubmit(values as Values);
-      Keyboard.dismiss();
       playConfirmationHaptic();
     } catch (error) {
       const code = getErrorCode(error);

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '../../components/ui';
-import { createThemedStyles, RADIUS } from '../../theme';
+import { createThemedStyles, RADIUS, SIZES, useIsCompactLayout } from '../../theme';
 
 const AVATAR_SIZE = 56;
 
 /** The initial of `name`, or a person icon without one. */
 export function Avatar({ name }: { name: string | null }): ReactElement {
   const [initial] = [...(name ?? '')];
+  const size = useIsCompactLayout() ? SIZES.tile : AVATAR_SIZE;
   return (
-    <View aria-hidden style={useStyles().avatar}>
+    <View aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
       {initial ? (
         <Text variant="title" color="headerText" allowFontScaling={false}>
           {initial.toUpperCase()}
@@ -24,8 +25,6 @@ export function Avatar({ name }: { name: string | null }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -1,13 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type ReportForm, reportFormSchema } from '../../domain/reports';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { type ReportDraft, saveReportDraft } from '../../store/reportDraftSlice';
+import { useCountdown } from '../app/useCountdown';
 import { useCurrentUser } from '../auth/useCurrentUser';
-
-const COUNTDOWN_INTERVAL_MS = 1000;
 
 function useReportDraft(): ReportDraft | null {
   const user = useCurrentUser();
@@ -42,16 +41,5 @@ export function useReportForm(tripId: string): UseFormReturn<ReportForm> {
 
 /** Counts down the seconds that the server's last 429 asked for. Zero when posting is allowed. */
 export function usePostWaitSeconds(): number {
-  const nextPostAt = useReportDraft()?.nextPostAt ?? 0;
-  const [waitSeconds, setWaitSeconds] = useState(0);
-
-  useEffect(() => {
-    const update = (): void =>
-      setWaitSeconds(Math.max(0, Math.ceil((nextPostAt - Date.now()) / 1000)));
-    update();
-    const timer = setInterval(update, COUNTDOWN_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [nextPostAt]);
-
-  return waitSeconds;
+  return useCountdown(useReportDraft()?.nextPostAt ?? 0);
 }

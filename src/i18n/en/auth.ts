@@ -31,7 +31,7 @@ export const auth = {
   codeTitle: 'Check your email',
   codeMessage: 'We sent a six-digit code to {{email}}',
   code: 'Code',
-  codeHint: "Valid for 10 minutes. Check your spam folder if it hasn't arrived.",
+  codeHint: 'Valid for 10 minutes. Check your spam folder too.',
   resendCode: 'Send a new code',
   resendCodeIn: 'Send a new code in {{seconds}} s',
   codeResent: 'A new code is on its way',

@@ -21,7 +21,7 @@ export const profile = {
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'Your profile, saved trains, saved routes and rides are deleted for good. Your reports stay, signed "former passenger", with no link to you.',
+    'Your profile, saved trains, saved routes and rides are deleted for good. Your reports stay, signed “former passenger”, with no link to you.',
   deleteConfirm: 'Delete for good',
   deleted: 'Your account is deleted',
   disclaimer:
@@ -58,6 +58,6 @@ export const profile = {
       title: 'Delays and positions',
       text: 'Delays come from a community-run live feed. Positions are estimated from them, not measured by GPS.',
     },
-    map: { title: 'Map', text: 'Google Maps.' },
+    map: { title: 'Map', text: 'The map is drawn by Google Maps.' },
   },
 };

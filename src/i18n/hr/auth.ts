@@ -19,7 +19,7 @@ export const auth = {
   openReset: 'Zaboravili ste lozinku?',
   signUp: {
     title: 'Novi račun',
-    message: 'Poslat ćemo vam kôd za potvrdu adrese. Drugi je putnici nikad ne vide.',
+    message: 'Poslat ćemo vam kôd za potvrdu adrese. Ostali putnici neće je vidjeti.',
     submit: 'Dovrši registraciju',
   },
   reset: {
@@ -31,7 +31,7 @@ export const auth = {
   codeTitle: 'Provjerite e-poštu',
   codeMessage: 'Poslali smo šesteroznamenkasti kôd na {{email}}',
   code: 'Kôd',
-  codeHint: 'Vrijedi 10 minuta. Ako nije stigao, provjerite neželjenu poštu.',
+  codeHint: 'Vrijedi 10 minuta. Provjerite i neželjenu poštu.',
   resendCode: 'Pošalji novi kôd',
   resendCodeIn: 'Pošalji novi kôd za {{seconds}} s',
   codeResent: 'Novi je kôd poslan',

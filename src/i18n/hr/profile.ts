@@ -9,7 +9,7 @@ export const profile = {
   suspended: 'Ne možete potvrđivati vožnje ni objavljivati dojave do {{date}}.',
   delayAlertsOn: 'Upozorenja o kašnjenju',
   cancellationAlertsOn: 'Upozorenja o otkazivanju',
-  noticeAlertsOn: 'Nove obavijesti',
+  noticeAlertsOn: 'Upozorenja o novim obavijestima',
   alertsNote: 'Upozorenja stižu dok je Peron otvoren.',
   languages: { hr: 'Hrvatski', en: 'English' },
   signOut: 'Odjavi se',
@@ -58,6 +58,6 @@ export const profile = {
       title: 'Kašnjenja i položaji',
       text: 'Kašnjenja stižu iz izvora koji održava zajednica. Položaji su procjena na temelju kašnjenja, a ne GPS mjerenje.',
     },
-    map: { title: 'Karta', text: 'Google Maps.' },
+    map: { title: 'Karta', text: 'Kartu prikazuje usluga Google Maps.' },
   },
 };
