@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.peron.trains';
+const MAX_STORAGE_MB = 100;
 const NAVY = '#101C36';
 const LOCATION_PURPOSE = {
   en: 'Peron uses your location to show you on the map and to confirm that you are on a train.',
@@ -37,9 +38,21 @@ function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** A week of timetables for 50 busy routes exceeds AsyncStorage's default of 6 MB on Android. */
+function withLargerStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (mod) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const otherItems = mod.modResults.filter(
+      (item) => item.type !== 'property' || item.key !== key,
+    );
+    mod.modResults = [...otherItems, { type: 'property', key, value: String(MAX_STORAGE_MB) }];
+    return mod;
+  });
+}
+
 export default function getConfig(): ExpoConfig {
   validateReleaseEnvironment();
-  return withoutPushEntitlement({
+  const config: ExpoConfig = {
     name: 'Peron',
     slug: 'peron',
     scheme: 'peron',
@@ -84,5 +97,6 @@ export default function getConfig(): ExpoConfig {
       ['expo-notifications', { icon: './assets/logo.png', color: NAVY }],
       ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     ],
-  });
+  };
+  return withLargerStorage(withoutPushEntitlement(config));
 }

@@ -18,6 +18,7 @@ import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './services/context';
 import type { Adapters } from './services/device/adapters';
+import { ThemeProvider } from './theme';
 import { useAppFonts } from './theme/useAppFonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -64,7 +65,9 @@ export function App({ apiUrl, adapters }: AppProps): ReactElement {
           <QueryClientProvider client={services.queryCache.client}>
             <StoreProvider store={store}>
               <PersistGate persistor={persistor}>
-                <AppContent />
+                <ThemeProvider>
+                  <AppContent />
+                </ThemeProvider>
               </PersistGate>
             </StoreProvider>
           </QueryClientProvider>

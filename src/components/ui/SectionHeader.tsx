@@ -16,7 +16,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} style={styles.action} />}
     </View>
   );
 }
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   title: { flex: 1 },
+  action: { justifyContent: 'flex-end' },
 });

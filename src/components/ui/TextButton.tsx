@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, SIZES, SPACING } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +12,7 @@ interface TextButtonProps {
   icon?: IconName;
   color?: ColorName;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function TextButton({
@@ -20,13 +21,14 @@ export function TextButton({
   icon,
   color = 'primaryText',
   isDisabled,
+  style,
 }: TextButtonProps): ReactElement {
   return (
     <Touchable
       accessibilityLabel={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" weight="semibold" color={color} style={styles.label}>
