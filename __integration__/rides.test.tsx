@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
@@ -47,6 +47,17 @@ describe('Ride Confirm', () => {
     expect(screen.getByText(/Try again near Karlovac/)).toBeOnTheScreen();
     await press('Back');
     expect(screen.queryByLabelText('Post report')).toBeNull();
+  });
+
+  it('posts the first report, and returns to the reports tab', async () => {
+    await startRide();
+    await press('Post report');
+    await press('Seats free');
+
+    fireEvent.press(screen.getAllByLabelText('Post report').at(-1));
+    await advanceTime();
+
+    expect(screen.getByLabelText('Seats free, Ana, just now')).toBeOnTheScreen();
   });
 
   it('reads a new position for a retry', async () => {

@@ -89,6 +89,6 @@ scene('ride confirm refusals', async ({ page, t, capture }) => {
 
 scene('ride confirm as a guest', async ({ page, t, capture }) => {
   await page.goto(`/train/${(await findRideableTrain()).tripId}/ride`);
-  await page.getByText(t('delay.direction', { station: '' })).waitFor();
+  await page.getByText(t('rides.states.signedOut.title')).waitFor();
   await capture('ride-confirm-signed-out');
 });

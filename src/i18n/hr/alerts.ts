@@ -1,5 +1,5 @@
 export const alerts = {
-  channelName: 'Spremljeni vlakovi i relacije',
+  channelName: 'Spremljeni vlakovi i rute',
   delay_one: 'Vlak {{number}} kasni {{count}} minutu',
   delay_few: 'Vlak {{number}} kasni {{count}} minute',
   delay_other: 'Vlak {{number}} kasni {{count}} minuta',
