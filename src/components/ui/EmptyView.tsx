@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING, type Tone, TONES, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** On a shorter screen the full illustration would push the message out of view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyViewProps {
   icon: IconName;
@@ -23,11 +26,19 @@ export function EmptyView({
 }: EmptyViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.view}>
-      <View style={styles.ring}>
-        <View style={[styles.circle, { backgroundColor: colors[TONES[tone].background] }]}>
-          <Icon name={icon} size={48} color={TONES[tone].foreground} />
+    <View style={[styles.view, isShort && styles.shortView]}>
+      <View style={!isShort && styles.ring}>
+        <View
+          style={[
+            styles.circle,
+            isShort && styles.shortCircle,
+            { backgroundColor: colors[TONES[tone].background] },
+          ]}
+        >
+          <Icon name={icon} size={isShort ? 28 : 48} color={TONES[tone].foreground} />
         </View>
       </View>
       <Text variant="title" role="heading" isCentered>
@@ -58,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  shortView: { paddingVertical: SPACING.md },
+  shortCircle: { width: 56, height: 56 },
   message: { maxWidth: 320 },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
 }));
