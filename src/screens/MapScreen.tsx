@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../components/ui';
 import { getMapMarkers, getRemainingPath } from '../domain/mapMarkers';
-import { getNetworkCamera } from '../domain/mapProjection';
+import { getNetworkCamera, panCamera } from '../domain/mapProjection';
 import { LocateButton } from '../features/map/LocateButton';
 import { MapLegend } from '../features/map/MapLegend';
 import { MapStatus } from '../features/map/MapStatus';
@@ -22,6 +22,8 @@ import { SPACING } from '../theme';
 
 const MIN_SELECTED_TRAIN_ZOOM = 7.25;
 const MIN_USER_POSITION_ZOOM = 9.5;
+/** Keeps the selected train clear of its card. */
+const SELECTED_TRAIN_OFFSET = { x: 0, y: -70 };
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,14 +40,16 @@ export function MapScreen(): ReactElement {
   const content = useMapContent(query.data?.trains ?? [], selectedTripId);
   const clearSelection = useCallback(() => setSelectedTripId(null), []);
 
-  function centerMap({ lat, lon }: Coordinates, minZoom: number): void {
-    mapRef.current?.moveCamera({ center: { lat, lon }, zoom: Math.max(zoom, minZoom) });
+  function showUser(center: Coordinates): void {
+    mapRef.current?.moveCamera({ center, zoom: Math.max(zoom, MIN_USER_POSITION_ZOOM) });
   }
 
   function selectTrain(tripId: string): void {
     setSelectedTripId(tripId);
     const train = content.trains.find((candidate) => candidate.tripId === tripId);
-    if (train) centerMap(train, MIN_SELECTED_TRAIN_ZOOM);
+    if (!train) return;
+    const camera = { center: train, zoom: Math.max(zoom, MIN_SELECTED_TRAIN_ZOOM) };
+    mapRef.current?.moveCamera(panCamera(camera, SELECTED_TRAIN_OFFSET));
   }
 
   return (
@@ -64,7 +68,7 @@ export function MapScreen(): ReactElement {
       <View style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}>
         <View style={styles.controls}>
           <MapLegend />
-          <LocateButton onLocated={(position) => centerMap(position, MIN_USER_POSITION_ZOOM)} />
+          <LocateButton onLocated={showUser} />
         </View>
         <MapStatus query={query} />
       </View>

@@ -39,7 +39,7 @@ export interface CountryPaths {
 
 /** Loads the Natural Earth outlines. They are 3.5 MB, so only a visit to the Map does. */
 export async function loadCountryPaths(): Promise<CountryPaths> {
-  const atlas = (await import('world-atlas/countries-10m.json')).default as unknown as Atlas;
+  const atlas = (await import('./worldAtlas')).worldAtlas as unknown as Atlas;
   const { features } = feature(atlas, atlas.objects.countries);
   const { x, y } = projectPosition({ lat: 0, lon: 0 }, PATH_ZOOM);
   const drawFeature = geoPath(

@@ -30,7 +30,7 @@ export const trains = {
     cancelled: 'Odredište',
   },
   finished: 'Vožnja je završila',
-  stops: 'Stanice',
+  stops: 'Stajanja',
   nextStop: 'Sljedeća stanica',
   departs: 'Polazak',
   track: 'Kolosijek {{track}}',
