@@ -56,6 +56,10 @@ def build_trip_update(number="4050", *stop_updates, trip=None, **fields):
     return {"trip": descriptor, "stop_time_update": stop_updates, **fields}
 
 
+def build_cancellation(number="4050"):
+    return build_trip_update(number, trip={"schedule_relationship": "CANCELED"})
+
+
 def build_live_feed(updated_at, *trip_updates):
     return gtfs_realtime_pb2.FeedMessage(
         header={"gtfs_realtime_version": "2.0", "timestamp": int(updated_at.timestamp())},

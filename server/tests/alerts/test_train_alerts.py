@@ -9,7 +9,8 @@ from websockets.asyncio.client import connect
 from peron.alerts.jobs import delete_expired_alerts, send_train_alerts
 from peron.alerts.models import Alert
 from peron.trains.models import Train, TrainState
-from tests.builders import ZAGREB, create_train
+from tests.builders import ZAGREB, create_train, parse_time
+from tests.feed_builders import build_cancellation, build_trip_update
 from tests.servers import WAIT_TIMEOUT_SECONDS, bind_free_port, serve_app
 
 STOPS = {ZAGREB: "06:30", "karlovac": "07:30", "rijeka": "11:00"}
@@ -136,6 +137,32 @@ async def test_cancellation_alerts_once(saved_train, run_rule, list_alerts):
     await run_rule(after_minutes=20)
 
     assert [alert["kind"] for alert in await list_alerts()] == ["cancellation"]
+
+
+async def test_train_that_skips_every_stop_alerts_as_cancelled(
+    saved_train, poll, job_context, list_alerts
+):
+    skipped_stops = [
+        {"stop_sequence": sequence, "schedule_relationship": "SKIPPED"} for sequence in (1, 2, 3)
+    ]
+    await poll(build_trip_update("700", *skipped_stops))
+
+    await send_train_alerts(job_context)
+
+    assert [alert["kind"] for alert in await list_alerts()] == ["cancellation"]
+
+
+@pytest.mark.parametrize(("time", "expected_kinds"), [("12:30", ["cancellation"]), ("13:00", [])])
+async def test_cancellation_of_a_late_train_alerts_until_its_expected_arrival(
+    saved_train, clock, poll, job_context, list_alerts, time, expected_kinds
+):
+    await poll(build_trip_update("700", delay=2 * 3600))
+    clock.set_time(parse_time(time))
+    await poll(build_cancellation("700"))
+
+    await send_train_alerts(job_context)
+
+    assert [alert["kind"] for alert in await list_alerts()] == expected_kinds
 
 
 @pytest.mark.parametrize(

@@ -11,10 +11,12 @@ from peron.reports.service import MAX_REPORTS_PER_RIDE, MIN_REPORT_INTERVAL
 from peron.rides.jobs import delete_old_rides
 from peron.trains.models import Train
 from tests.accounts import get_refusal
-from tests.builders import TODAY, create_train, parse_time
+from tests.builders import TODAY, ZAGREB, create_train, parse_time
+from tests.feed_builders import build_trip_update
 from tests.passengers import (
     REPORTS_PATH,
     TRIP_ID,
+    advance_trains,
     confirm_ride,
     get_report_count,
     list_reports,
@@ -62,6 +64,31 @@ async def test_report_belongs_to_one_run_date(client, report, session):
     next_run = await create_train(session, run_date=TODAY + timedelta(days=1))
 
     assert (await client.get(f"/trains/{next_run.trip_id}/reports")).json() == {"reports": []}
+
+
+async def test_night_train_keeps_its_reports_after_midnight(client, account, session, job_context):
+    await create_train(session, stops={ZAGREB: "23:37", "karlovac": "24:37"})
+    await advance_trains(job_context, "23:50")
+    await confirm_ride(client, account)
+    await post_report(client, account)
+
+    await advance_trains(job_context, "24:10")
+    await post_report(client, account, type="climate")
+
+    assert [row["type"] for row in await list_reports(client)] == ["climate", "crowded"]
+
+
+async def test_posts_during_live_polls_are_all_counted(client, create_account, running_train, poll):
+    accounts = [await create_account() for _ in range(8)]
+    for account in accounts:
+        await confirm_ride(client, account)
+
+    await asyncio.gather(
+        *(post_report(client, account) for account in accounts),
+        *(poll(build_trip_update(delay=delay)) for delay in (60, 120, 180)),
+    )
+
+    assert await get_report_count(client) == len(accounts)
 
 
 async def test_unknown_train_has_no_report_list(client):

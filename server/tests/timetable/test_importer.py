@@ -11,9 +11,16 @@ from peron.timetable.importer import import_timetable
 from peron.timetable.jobs import extend_date_window, refresh_timetable
 from peron.trains.models import Train
 from tests.builders import TODAY, ZAGREB, parse_time
-from tests.feed_builders import DEFAULT_STOPS, build_gtfs_tables, build_trip_update, build_zip
+from tests.feed_builders import (
+    DEFAULT_STOPS,
+    build_cancellation,
+    build_gtfs_tables,
+    build_trip_update,
+    build_zip,
+)
+from tests.passengers import TRIP_ID, confirm_ride
+from tests.servers import WAIT_TIMEOUT_SECONDS
 
-TRIP_ID = f"{TODAY}_4050"
 EXPRESS_STOPS = {ZAGREB: "10:00", "karlovac": "10:40"}
 
 
@@ -121,7 +128,7 @@ async def test_renumbered_feed_keeps_live_values_by_station(import_tables, clien
 
 async def test_rewritten_train_keeps_its_cancellation(import_tables, client, poll):
     await import_tables(build_gtfs_tables())
-    await poll(build_trip_update(trip={"schedule_relationship": "CANCELED"}))
+    await poll(build_cancellation())
 
     await import_tables(build_gtfs_tables(id_prefix="new-"))
 
@@ -147,6 +154,21 @@ async def test_train_that_left_the_feed_is_unlisted_but_kept(import_tables, clie
     assert (await client.get(f"/trains/{TRIP_ID}")).status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("time", "expected_state"), [("07:00", "cancelled"), ("12:00", "finished")]
+)
+async def test_train_that_left_the_feed_is_cancelled_unless_it_ran(
+    import_tables, client, clock, poll, time, expected_state
+):
+    clock.set_time(parse_time(time))
+    await import_tables(build_gtfs_tables())
+
+    await import_tables(build_gtfs_tables({"702": EXPRESS_STOPS}))
+    await poll()
+
+    assert (await client.get(f"/trains/{TRIP_ID}")).json()["state"] == expected_state
+
+
 async def test_train_that_returns_to_the_feed_is_listed_again(import_tables, client):
     await import_tables(build_gtfs_tables())
     await import_tables(build_gtfs_tables({"702": EXPRESS_STOPS}))
@@ -154,6 +176,7 @@ async def test_train_that_returns_to_the_feed_is_listed_again(import_tables, cli
     await import_tables(build_gtfs_tables())
 
     assert await list_trip_ids(client) == [TRIP_ID]
+    assert (await client.get(f"/trains/{TRIP_ID}")).json()["state"] == "scheduled"
 
 
 async def test_feed_that_starts_later_keeps_the_trains_before_it(import_tables, client):
@@ -180,6 +203,46 @@ async def test_date_after_the_last_service_date_is_not_published(import_tables, 
     assert (await search(client, date(2026, 5, 21)))["code"] == "timetable_not_published"
 
 
+async def test_date_after_an_unextended_window_is_not_published(import_tables, client, clock):
+    await import_tables(build_gtfs_tables())
+    clock.advance_time(timedelta(days=2))
+
+    assert await list_trip_ids(client, day=date(2026, 6, 12)) == ["2026-06-12_4050"]
+    assert (await search(client, date(2026, 6, 13))).get("code") == "timetable_not_published"
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_times"),
+    [
+        (date(2026, 3, 29), ("2026-03-29T01:40:00+01:00", "2026-03-29T03:40:00+02:00")),
+        (date(2026, 10, 25), ("2026-10-25T01:40:00+02:00", "2026-10-25T02:40:00+02:00")),
+    ],
+    ids=["DST starts", "DST ends"],
+)
+async def test_trip_on_a_dst_night_keeps_its_duration(
+    import_tables, client, clock, day, expected_times
+):
+    clock.set_time(parse_time("00:30", day))
+    await import_tables(build_gtfs_tables({"4050": {ZAGREB: "1:40", "karlovac": "2:40"}}))
+
+    [trip] = (await search(client, day))["trips"]
+
+    assert (trip["schedDep"], trip["schedArr"]) == expected_times
+
+
+async def test_delay_into_the_repeated_hour_has_the_winter_offset(
+    import_tables, client, clock, poll
+):
+    day = date(2026, 10, 25)
+    clock.set_time(parse_time("02:00", day))
+    await import_tables(build_gtfs_tables({"4050": {ZAGREB: "2:50", "karlovac": "4:00"}}))
+    await poll(build_trip_update(delay=20 * 60))
+
+    [trip] = (await search(client, day))["trips"]
+
+    assert (trip["expDep"], trip["delayMin"]) == ("2026-10-25T02:10:00+01:00", 20)
+
+
 async def test_expired_calendar_is_rejected(import_tables):
     with pytest.raises(FeedError, match="expired on 2026-05-11"):
         await import_tables(build_gtfs_tables(period=("20260101", "20260511")))
@@ -194,6 +257,17 @@ async def test_search_answers_from_the_old_timetable_during_an_import(
     await import_timetable(session, new_feed, clock.now())
 
     assert (await search(client))["trips"][0]["schedDep"] == "2026-05-12T08:00:00+02:00"
+
+
+async def test_ride_is_confirmed_during_an_import(import_tables, session, client, account, clock):
+    clock.set_time(parse_time("08:10"))
+    await import_tables(build_gtfs_tables())
+    new_feed = Download(build_zip(build_gtfs_tables(id_prefix="new-")))
+    await import_timetable(session, new_feed, clock.now())
+
+    response = await asyncio.wait_for(confirm_ride(client, account), WAIT_TIMEOUT_SECONDS)
+
+    assert response.status_code == 201
 
 
 async def test_concurrent_imports_and_polls_lose_no_delay(import_tables, client, poll):

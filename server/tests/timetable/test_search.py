@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.builders import TODAY, ZAGREB, create_stations, create_train, parse_time
-from tests.feed_builders import build_trip_update
+from tests.feed_builders import build_cancellation, build_trip_update
 
 YESTERDAY, TOMORROW = TODAY - timedelta(days=1), TODAY + timedelta(days=1)
 
@@ -73,6 +73,15 @@ async def test_train_due_before_midnight_stays_until_it_leaves(
     await poll(build_trip_update(delay=1800))
 
     assert len(list_field(await search(), "tripId")) == expected_count
+
+
+async def test_late_train_that_is_cancelled_stays_in_the_results(session, search, clock, poll):
+    await create_train(session)
+    await poll(build_trip_update(delay=40 * 60))
+    clock.set_time(parse_time("08:45"))
+    await poll(build_cancellation())
+
+    assert list_field(await search(time="08:45"), "cancelled") == [True]
 
 
 async def test_trip_shows_the_delays_at_its_own_stations(session, search, poll):

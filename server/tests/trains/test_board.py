@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.builders import TODAY, ZAGREB, create_train, parse_time
-from tests.feed_builders import build_trip_update
+from tests.feed_builders import build_cancellation, build_trip_update
 
 
 async def get_board(client, station_id=ZAGREB):
@@ -83,9 +83,29 @@ async def test_late_train_stays_without_its_delay_when_live_data_expires(
 
 async def test_cancelled_train_stays_on_the_board(session, client, poll):
     await create_train(session)
-    await poll(build_trip_update(trip={"schedule_relationship": "CANCELED"}))
+    await poll(build_cancellation())
 
     assert [row["cancelled"] for row in (await get_board(client))["departures"]] == [True]
+
+
+@pytest.mark.parametrize(("time", "expected_flags"), [("08:50", [True]), ("08:51", [])])
+async def test_late_train_that_is_cancelled_stays_10_minutes_past_its_last_known_time(
+    session, client, clock, poll, time, expected_flags
+):
+    await create_train(session)
+    await poll(build_trip_update(delay=40 * 60))
+    clock.set_time(parse_time(time))
+    await poll(build_cancellation())
+
+    assert [row["cancelled"] for row in (await get_board(client))["departures"]] == expected_flags
+
+
+async def test_row_after_midnight_is_the_run_of_the_previous_date(session, client, clock):
+    stops = {"dugo-selo": "23:37", ZAGREB: "24:37", "karlovac": "25:30"}
+    await create_train(session, stops=stops)
+    clock.set_time(parse_time("24:30"))
+
+    assert [row["tripId"] for row in (await get_board(client))["departures"]] == [f"{TODAY}_4050"]
 
 
 async def test_unknown_station_returns_404(client):

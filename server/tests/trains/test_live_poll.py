@@ -6,12 +6,12 @@ from peron.feeds.gtfs_realtime import DropReason, parse_live_message
 from peron.trains.jobs import poll_live_feed
 from peron.trains.live import run_live_step
 from tests.builders import STATIONS, TODAY, ZAGREB, create_train, parse_time
-from tests.feed_builders import build_live_feed, build_trip_update
+from tests.feed_builders import build_cancellation, build_live_feed, build_trip_update
 
 TRIP_ID = f"{TODAY}_4050"
 YESTERDAY = TODAY - timedelta(days=1)
 DELAYED = build_trip_update(delay=25 * 60)
-CANCELLED = build_trip_update(trip={"schedule_relationship": "CANCELED"})
+CANCELLED = build_cancellation()
 
 
 @pytest.fixture
@@ -132,6 +132,15 @@ async def test_delay_expires_after_10_minutes(
     assert await get_train("delayMin") == (expected_delay,)
 
 
+async def test_update_without_a_prediction_does_not_renew_a_delay(train, clock, poll, get_train):
+    await poll(DELAYED)
+    clock.advance_time(timedelta(minutes=11))
+
+    await poll(build_trip_update())
+
+    assert await get_train("delayMin", "liveUpdatedAt") == (None, None)
+
+
 async def test_cancellation_does_not_expire(train, clock, poll, get_train):
     await poll(CANCELLED)
 
@@ -146,6 +155,13 @@ async def test_scheduled_update_ends_a_cancellation(train, poll, get_train):
     await poll(DELAYED)
 
     assert await get_train("state", "delayMin") == ("scheduled", 25)
+
+
+async def test_update_without_a_prediction_ends_a_cancellation(train, poll, get_train):
+    await poll(CANCELLED)
+    await poll(build_trip_update())
+
+    assert await get_train("state", "delayMin") == ("scheduled", None)
 
 
 @pytest.mark.parametrize(

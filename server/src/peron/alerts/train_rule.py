@@ -1,6 +1,6 @@
 """The rule for saved trains: a delay that rises above 10 minutes, or a cancellation."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, literal, select
@@ -12,7 +12,7 @@ from peron.alerts.service import AlertCandidate
 from peron.clock import get_local_date
 from peron.favourites.models import FavouriteTrain
 from peron.trains.freshness import LIVE_VALUE_MAX_AGE
-from peron.trains.models import Train, TrainState
+from peron.trains.models import StopTime, Train, TrainState
 from peron.trains.schemas import TrainSummary
 from peron.trains.service import PAST_DAY_COUNT, find_train_summaries
 from peron.users.models import User
@@ -25,11 +25,16 @@ USER_TOGGLES = {
     AlertKind.CANCELLATION: User.cancellation_alerts_on,
 }
 
+LAST_KNOWN_ARRIVAL = func.greatest(
+    Train.sched_arr,
+    select(func.max(StopTime.exp_arr)).where(StopTime.trip_id == Train.trip_id).scalar_subquery(),
+)
+
 # An unknown delay is NULL and satisfies neither comparison, so a gap in the live data does not
 # end a disruption.
 END_CONDITIONS = {
     AlertKind.DELAY: Train.delay_min <= DELAY_THRESHOLD_MINUTES,
-    AlertKind.CANCELLATION: ~Train.cancelled,
+    AlertKind.CANCELLATION: Train.state != TrainState.CANCELLED,
 }
 
 
@@ -45,7 +50,9 @@ def build_disruption_filters(now: datetime) -> dict[AlertKind, ColumnElement[boo
         & Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING])
         & (Train.live_updated_at >= now - LIVE_VALUE_MAX_AGE)
         & (Train.delay_min > DELAY_THRESHOLD_MINUTES),
-        AlertKind.CANCELLATION: is_saveable_run & Train.cancelled & (Train.sched_arr > now),
+        AlertKind.CANCELLATION: is_saveable_run
+        & (Train.state == TrainState.CANCELLED)
+        & (now < LAST_KNOWN_ARRIVAL),
     }
 
 
@@ -69,7 +76,7 @@ async def update_disruptions(session: AsyncSession, now: datetime) -> None:
 def build_train_candidate(
     user_id: UUID, kind: AlertKind, train: TrainSummary, started_at: datetime
 ) -> AlertCandidate:
-    expected_arrival = train.sched_arr + timedelta(minutes=train.delay_min or 0)
+    expected_arrival = train.sched_arr.astimezone(UTC) + timedelta(minutes=train.delay_min or 0)
     return AlertCandidate(
         user_id=user_id,
         kind=kind,
@@ -83,7 +90,8 @@ def build_train_candidate(
             "delay_min": train.delay_min,
         },
         started_at=started_at,
-        expires_at=expected_arrival + EXPIRY_AFTER_ARRIVAL,
+        # A cancelled train has no delay, so its scheduled arrival can already be in the past.
+        expires_at=max(expected_arrival, started_at) + EXPIRY_AFTER_ARRIVAL,
     )
 
 

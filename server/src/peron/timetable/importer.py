@@ -18,14 +18,11 @@ from peron.feeds.gtfs import GtfsFeed, parse_gtfs_feed
 from peron.stations.models import Station
 from peron.timetable.expansion import DatedTrain, expand_trains
 from peron.timetable.models import TimetableFeed
-from peron.timetable.service import MAX_DAYS_AHEAD
+from peron.timetable.service import FUTURE_DAY_COUNT
 from peron.timetable.train_writer import write_trains
-from peron.trains.live import run_live_step
-from peron.trains.models import Train
+from peron.trains.live import NO_NEXT_STOP, run_live_step
+from peron.trains.models import Train, TrainState
 from peron.trains.service import PAST_DAY_COUNT
-
-# One day beyond the searchable range, so that the range is complete from midnight on.
-FUTURE_DAY_COUNT = MAX_DAYS_AHEAD + 1
 
 ProgressCallback = Callable[[str], None]
 
@@ -88,11 +85,17 @@ async def load_schedule_hashes(session: AsyncSession, first_date: date) -> dict[
 
 
 async def withdraw_trains(session: AsyncSession, trip_ids: list[str]) -> None:
-    await session.execute(
+    """Unlist the trains. One that has not departed is cancelled, for a link or a cached row."""
+    statement = (
         update(Train)
         .where(build_membership_filter(Train.trip_id, trip_ids))
-        .values(withdrawn=True)
         .execution_options(synchronize_session=False)
+    )
+    await session.execute(statement.values(withdrawn=True))
+    await session.execute(
+        statement.where(Train.state == TrainState.SCHEDULED).values(
+            state=TrainState.CANCELLED, **NO_NEXT_STOP
+        )
     )
 
 

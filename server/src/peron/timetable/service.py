@@ -26,6 +26,8 @@ from peron.trains.freshness import (
 from peron.trains.models import StopTime, Train
 
 MAX_DAYS_AHEAD = 30
+# One day beyond the searchable range is imported, so that the range is complete from midnight on.
+FUTURE_DAY_COUNT = MAX_DAYS_AHEAD + 1
 MAX_TRIP_DURATION = timedelta(days=2)
 
 departure = StopTime.__table__.alias("departure")
@@ -35,7 +37,12 @@ arrival = StopTime.__table__.alias("arrival")
 search_context = select(
     exists().where(Station.id == bindparam("from_id")).label("has_from_station"),
     exists().where(Station.id == bindparam("to_id")).label("has_to_station"),
-    select(TimetableFeed.last_service_date).scalar_subquery().label("last_service_date"),
+    # The imported window ends early when no worker has extended it.
+    select(
+        func.least(TimetableFeed.last_service_date, TimetableFeed.imported_on + FUTURE_DAY_COUNT)
+    )
+    .scalar_subquery()
+    .label("last_imported_date"),
     LIVE_FEED_UPDATED_AT.scalar_subquery().label("feed_updated_at"),
 ).subquery()
 DIRECT_TRIPS = (
@@ -135,7 +142,8 @@ def is_still_due(row: RowValues, start: datetime, now: datetime) -> bool:
     is_fresh = is_live_value_fresh(row["live_updated_at"], now)
     if row["exp_dep"] is None and row["sched_dep"] > now:
         return False
-    return get_listing_deadline(row["sched_dep"], row["exp_dep"], is_fresh) >= max(start, now)
+    deadline = get_listing_deadline(row["sched_dep"], row["exp_dep"], is_fresh, row["cancelled"])
+    return deadline >= max(start, now)
 
 
 async def fetch_search_rows(
@@ -189,10 +197,10 @@ async def search_timetable(
         raise StationNotFoundError(search.from_id)
     if not context["has_to_station"]:
         raise StationNotFoundError(search.to_id)
-    last_date = min(last_date, context["last_service_date"] or last_date)
+    last_date = min(last_date, context["last_imported_date"] or last_date)
     if search.local_date > last_date:
         raise TimetableNotPublishedError(
-            f"date={search.local_date} is after the last service date {last_date}"
+            f"date={search.local_date} is after the last imported date {last_date}"
         )
 
     trips = build_trips(rows, search, now)

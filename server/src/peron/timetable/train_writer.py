@@ -171,7 +171,9 @@ async def upsert_trains(session: AsyncSession, rows: Iterable[Row]) -> None:
     )
     await copy_rows(session, STAGED_TRAINS.name, TRAIN_COLUMNS, rows)
     statement = insert(Train).from_select(list(TRAIN_COLUMNS), select(STAGED_TRAINS))
-    new_values = {name: statement.excluded[name] for name in [*TRAIN_COLUMNS, "withdrawn"]}
+    # Assigning trip_id would lock each row against the foreign key checks of rides and alerts.
+    column_names = [name for name in [*TRAIN_COLUMNS, "withdrawn"] if name != "trip_id"]
+    new_values = {name: statement.excluded[name] for name in column_names}
     await session.execute(
         statement.on_conflict_do_update(index_elements=["trip_id"], set_=new_values)
     )

@@ -81,7 +81,10 @@ async def find_board_rows(
     board_rows = []
     for row in await fetch_rows(session, query, parameters):
         is_fresh = is_live_value_fresh(row["live_updated_at"], now)
-        if get_listing_deadline(row["sched_time"], row["exp_time"], is_fresh) < now:
+        if (
+            get_listing_deadline(row["sched_time"], row["exp_time"], is_fresh, row["cancelled"])
+            < now
+        ):
             continue
         if not is_fresh:
             row.update(exp_time=None, live_updated_at=None)

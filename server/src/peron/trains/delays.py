@@ -137,11 +137,11 @@ def limit_to_later_times(predictions: Sequence[Prediction]) -> None:
 def apply_trip_update(update: TripUpdate, stop_times: Sequence[StopTime], now: datetime) -> None:
     """Write expected times and skipped stops, or raise `UnusableUpdateError` and write nothing."""
     if update.is_cancelled:
+        # The last known times stay: they keep a late train listed after it is cancelled.
         match_stop_updates(update, stop_times)
-        predictions = [Prediction(None, None, is_skipped=False) for _ in stop_times]
-    else:
-        predictions = predict_stops(update, stop_times, now)
-        limit_to_later_times(predictions)
+        return
+    predictions = predict_stops(update, stop_times, now)
+    limit_to_later_times(predictions)
     for stop, prediction in zip(stop_times, predictions, strict=True):
         stop.exp_arr = prediction.exp_arr
         stop.exp_dep = prediction.exp_dep

@@ -37,9 +37,9 @@ def get_delay_minutes(scheduled: datetime | None, expected: datetime | None) -> 
 
 
 def get_listing_deadline(
-    scheduled: datetime, expected: datetime | None, is_fresh: bool
+    scheduled: datetime, expected: datetime | None, is_fresh: bool, is_cancelled: bool
 ) -> datetime:
     """Return when a departure or arrival leaves the lists. `expected` is the last known value."""
-    if expected is not None and is_fresh:
+    if expected is not None and is_fresh and not is_cancelled:
         return expected
     return (expected or scheduled) + UNKNOWN_DELAY_GRACE_PERIOD

@@ -20,6 +20,10 @@ from peron.trains.progress import update_progress
 EARLY_DEPARTURE_MARGIN = timedelta(hours=1)
 
 IS_UNFINISHED = Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING])
+NO_NEXT_STOP = dict.fromkeys(
+    ("next_seq", "next_station_id", "next_sched_time", "next_exp_time", "delay_min", "lat", "lon")
+)
+"""The column values of a train that is neither scheduled nor running."""
 WRITTEN_STOP_COLUMNS = ("trip_id", "seq", "exp_arr", "exp_dep", "passed", "cancelled")
 UPDATE_STOP_TIMES = text("""
     UPDATE stop_time
@@ -79,15 +83,7 @@ async def finish_overdue_trains(session: AsyncSession, now: datetime) -> None:
     trip_ids = await session.scalars(
         update(Train)
         .where(IS_UNFINISHED, Train.live_updated_at.is_(None), Train.sched_arr < now - MAX_DELAY)
-        .values(
-            state=TrainState.FINISHED,
-            progress=1,
-            next_seq=None,
-            next_station_id=None,
-            next_sched_time=None,
-            lat=None,
-            lon=None,
-        )
+        .values(state=TrainState.FINISHED, progress=1, **NO_NEXT_STOP)
         .returning(Train.trip_id)
     )
     await session.execute(
@@ -138,6 +134,9 @@ def set_live_values(
     train: Train, stop_times: Sequence[StopTime], trip_update: TripUpdate, updated_at: datetime
 ) -> None:
     train.cancelled = trip_update.is_cancelled
+    # An update that predicts nothing must not make the last known delay look current.
+    if not (trip_update.is_cancelled or trip_update.stop_updates or trip_update.delay is not None):
+        return
     train.live_updated_at = updated_at
     has_expected_times = any(stop.exp_arr or stop.exp_dep for stop in stop_times)
     measured_at = min(trip_update.measured_at or updated_at, updated_at)
