@@ -8,6 +8,12 @@ import { launchSignedIn, readAsyncStorage, submitSignIn } from './support/auth';
 
 const GUEST_TITLE = "You're a guest";
 
+/** `toBeChecked` does not recognise Android's native switch, which names its value `on`. */
+function isSwitchOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 async function turnOffDelayAlerts() {
   fireEvent(screen.getByLabelText('Delay alerts'), 'valueChange', false);
   await advanceTime();
@@ -80,7 +86,7 @@ describe('a signed-in user', () => {
     await turnOffDelayAlerts();
 
     expect(user).toMatchObject({ delayAlertsOn: false, noticeAlertsOn: true });
-    expect(screen.getByLabelText('Delay alerts')).not.toBeChecked();
+    expect(isSwitchOn('Delay alerts')).toBe(false);
   });
 
   it('sees the toggle return, with a message, when the server fails', async () => {
@@ -88,7 +94,7 @@ describe('a signed-in user', () => {
 
     await turnOffDelayAlerts();
 
-    expect(screen.getByLabelText('Delay alerts')).toBeChecked();
+    expect(isSwitchOn('Delay alerts')).toBe(true);
     expect(screen.getByText(/Please try again/)).toBeOnTheScreen();
   });
 
@@ -217,7 +223,7 @@ it('removes favourites and anonymises reports at account deletion (acceptance ch
   await press('Back');
   expect(screen.getByText('Your trains')).toBeOnTheScreen();
 
-  await restartApp('profile');
+  await press('Profile');
   await press('Delete account');
   await press('Delete for good');
 
