@@ -22,7 +22,9 @@ cli = typer.Typer(help="Run the server against local stand-ins.", add_completion
 
 
 @cli.command("prepare")
-def prepare(reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
+def prepare_seeded_database(
+    reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
+) -> None:
     """Create and migrate the dev database, and add the test logins."""
     settings = load_settings(DevSettings)
     prepare_database(settings, reset)

@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, HTTPException
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.accounts.control import get_user
 from peron.alerts.models import AlertKind
 from peron.alerts.notice_rule import build_notice_candidate
 from peron.alerts.schemas import Alert
@@ -16,7 +17,6 @@ from peron.notices.service import list_notices
 from peron.schemas import Schema
 from peron.stations.service import get_station
 from peron.trains.service import list_running_trains
-from peron.users.service import find_user_by_id_or_email
 
 router = APIRouter(prefix="/control")
 
@@ -30,9 +30,7 @@ class AlertRequest(Schema):
 @router.post("/alerts", status_code=201)
 async def emit_alert(body: AlertRequest, session: DatabaseSession, now: CurrentTime) -> Alert:
     """Alert `user` about the most delayed train or the first notice, whatever they have saved."""
-    user = await find_user_by_id_or_email(session, body.user)
-    if user is None:
-        raise HTTPException(404, f"no user has the email or id {body.user}")
+    user = await get_user(session, body.user)
     if body.kind is AlertKind.NOTICE:
         candidate = await _find_notice_candidate(session, user.id, now)
     else:

@@ -27,13 +27,13 @@ router = APIRouter(prefix="/control")
 
 
 @router.get("")
-async def read_control(state: ControlStateDependency) -> ControlState:
+async def get_control(state: ControlStateDependency) -> ControlState:
     return state
 
 
 @router.patch("")
 async def update_control(changes: ControlState, state: ControlStateDependency) -> ControlState:
-    """Changes the fields that the body names and keeps the others."""
+    """Change the fields that the body names and keep the others."""
     for field_name in changes.model_fields_set:
         setattr(state, field_name, getattr(changes, field_name))
     return state

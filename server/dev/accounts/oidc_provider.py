@@ -52,7 +52,7 @@ class Authorization:
     query: AuthorizationQuery
     subject: str
 
-    def accepts(self, form: TokenForm) -> bool:
+    def is_valid_token_form(self, form: TokenForm) -> bool:
         return form.redirect_uri == self.query.redirect_uri and self.query.code_challenge in (
             None,
             create_s256_code_challenge(form.code_verifier),
@@ -121,7 +121,7 @@ class FakeOidcProvider:
         if not self.is_valid_client(form):
             return JSONResponse({"error": "invalid_client"}, status_code=400)
         authorization = self.authorizations.pop(form.code, None)
-        if authorization is None or not authorization.accepts(form):
+        if authorization is None or not authorization.is_valid_token_form(form):
             return JSONResponse({"error": "invalid_grant"}, status_code=400)
         issued_at = int(time.time())
         claims = {

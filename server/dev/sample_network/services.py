@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import time
 from enum import IntEnum
 
-EVERY_WEEKDAY = frozenset(range(7))
+EVERY_DAY = frozenset(range(7))
 MONDAY_WEDNESDAY_FRIDAY = frozenset({0, 2, 4})
 
 
@@ -26,7 +26,7 @@ class Service:
     first_departure: time
     interval_hours: float
     is_fast: bool = False
-    weekdays: frozenset[int] = EVERY_WEEKDAY
+    weekdays: frozenset[int] = EVERY_DAY
     route_type: RouteType = RouteType.RAIL
 
 

@@ -38,10 +38,10 @@ async def open_socket(socket_app):
     listener, port = bind_free_port()
     async with serve_app(socket_app, listener), AsyncExitStack() as stack:
 
-        async def open_connection(*trip_ids, **options):
+        async def open_connection(*trip_ids, query="", **options):
             socket = await stack.enter_async_context(
                 connect(
-                    f"ws://127.0.0.1:{port}/ws",
+                    f"ws://127.0.0.1:{port}/ws?{query}",
                     create_connection=JsonConnection,
                     proxy=None,
                     **options,

@@ -128,6 +128,14 @@ async def test_user_event_reaches_only_its_user(open_socket, account, create_acc
     assert await collect_messages(sockets[2], session) == []
 
 
+async def test_token_in_the_url_is_ignored(open_socket, account, session):
+    socket = await open_socket(query=f"token={account.token}")
+
+    await commit_events(session, build_user_event(account.user.id, PERSONAL_MESSAGE))
+
+    assert await collect_messages(socket, session) == []
+
+
 async def test_refused_token_leaves_a_guest_socket(open_socket, account, session):
     socket = await open_socket()
     await socket.send_request("authenticate", token=account.token)

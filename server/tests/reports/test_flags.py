@@ -1,6 +1,9 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.accounts import get_refusal
+from tests.builders import TODAY, ZAGREB
 from tests.passengers import add_flags, flag_report, get_report_count, list_reports
 
 
@@ -43,3 +46,19 @@ async def test_own_report_cannot_be_flagged(client, passenger, report):
 
 async def test_unknown_report_cannot_be_flagged(client, account):
     assert get_refusal(await flag_report(client, account, uuid4())) == (404, "report_not_found")
+
+
+@pytest.mark.parametrize(("flag_count", "expected_count"), [(2, 1), (3, 0)])
+@pytest.mark.parametrize(
+    ("path", "list_name"),
+    [("/trains", "trains"), (f"/timetable?from={ZAGREB}&to=karlovac&date={TODAY}", "trips")],
+    ids=["trains", "timetable"],
+)
+async def test_list_row_counts_only_visible_reports(
+    client, create_account, report, path, list_name, flag_count, expected_count
+):
+    await add_flags(client, create_account, report["id"], flag_count)
+
+    [row] = (await client.get(path)).json()[list_name]
+
+    assert row["reportCount"] == expected_count

@@ -1,9 +1,13 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
+from peron.auth.passwords import hash_password
 from peron.database import Base
 from peron.reports.models import Report
 from peron.users.models import Role
+from tests.accounts import EMAIL, PASSWORD, get_refusal
 from tests.builders import ZAGREB
 from tests.passengers import (
     confirm_ride,
@@ -52,3 +56,29 @@ async def test_report_loses_its_ride(deleted_user, session):
     rows = await session.execute(select(Report.ride_id).where(Report.user_id.is_(None)))
 
     assert rows.all() == [(None,)]
+
+
+async def test_email_of_a_deleted_account_cannot_log_in(client, create_account):
+    account = await create_account(email=EMAIL, password_hash=await hash_password(PASSWORD))
+    await client.delete("/me", headers=account.headers)
+
+    response = await client.post("/auth/login", json={"email": EMAIL, "password": PASSWORD})
+
+    assert get_refusal(response) == (401, "invalid_credentials")
+
+
+async def test_deletion_during_concurrent_writes_leaves_no_link(
+    client, second_client, passenger, report, create_account, session
+):
+    reader = await create_account()
+
+    responses = await asyncio.gather(
+        flag_report(second_client, reader, report["id"]),
+        client.delete("/me", headers=passenger.headers),
+        confirm_ride(second_client, passenger),
+        post_report(second_client, passenger),
+    )
+
+    assert [response.status_code for response in responses[:2]] == [204, 204]
+    assert not any(response.is_server_error for response in responses)
+    assert (await session.execute(select(Report.user_id, Report.ride_id))).all() == [(None, None)]

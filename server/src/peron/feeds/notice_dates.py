@@ -55,16 +55,18 @@ TitlePeriod = tuple[TitleDate | None, TitleDate | None]
 
 
 def parse_periods(title: str, body: str, today: date) -> list[DatePeriod]:
-    """Returns at least one period, in order. Unreadable dates give one period with no ends."""
+    """Return at least one period, in order. Unreadable dates give one period with no ends."""
     body_dates = list(BODY_DATE.finditer(body.lower()))
-    dates_with_year = [_to_date(match, today) for match in body_dates if match["year"]]
+    dates_with_year = [_resolve_body_date(match, today) for match in body_dates if match["year"]]
     reference_date = max(filter(None, dates_with_year), default=today)
     periods = _infer_years(_parse_title_periods(title), reference_date)
 
     last_period = periods[-1]
     last_title_date = last_period.end or last_period.start
     body_ends = [
-        _to_date(match, last_title_date or today) for match in body_dates if match["until"]
+        _resolve_body_date(match, last_title_date or today)
+        for match in body_dates
+        if match["until"]
     ]
     body_end = max(filter(None, body_ends), default=None)
     if body_end and body_end >= (last_title_date or date.min):
@@ -72,8 +74,8 @@ def parse_periods(title: str, body: str, today: date) -> list[DatePeriod]:
     return periods
 
 
-def _to_date(match: re.Match[str], reference_date: date) -> date | None:
-    """Converts a BODY_DATE match; without a year, to the date nearest to `reference_date`."""
+def _resolve_body_date(match: re.Match[str], reference_date: date) -> date | None:
+    """Convert a BODY_DATE match; without a year, to the date nearest to `reference_date`."""
     years = [int(match["year"])] if match["year"] else _get_adjacent_years(reference_date)
     candidates = []
     for year in years:
@@ -87,7 +89,7 @@ def _get_adjacent_years(reference_date: date) -> list[int]:
 
 
 def _parse_title_periods(title: str) -> list[TitlePeriod]:
-    """Returns no period when the title has no dates or any of them is unreadable."""
+    """Return no period when the title has no dates or any of them is unreadable."""
     match = TITLE_DATES.search(title)
     if match is None:
         return []
@@ -119,7 +121,7 @@ def _parse_title_date(text: str) -> TitleDate:
 
 
 def _infer_years(title_periods: list[TitlePeriod], reference_date: date) -> list[DatePeriod]:
-    """Places `title_periods` in the years that bring them nearest to `reference_date`."""
+    """Place `title_periods` in the years that bring them nearest to `reference_date`."""
     candidates = []
     for last_year in _get_adjacent_years(reference_date):
         with suppress(ValueError):
@@ -130,9 +132,9 @@ def _infer_years(title_periods: list[TitlePeriod], reference_date: date) -> list
 
 
 def _resolve_periods(title_periods: list[TitlePeriod], last_year: int) -> list[DatePeriod]:
-    """Completes the dates from last to first, because each omits what the next one states.
+    """Complete the dates from last to first, because each omits what the next one states.
 
-    Raises ValueError when a date does not exist or the dates are out of order.
+    Raise ValueError when a date does not exist or the dates are out of order.
     """
     next_date = date(last_year, 12, 31)
     next_month: int | None = None

@@ -35,7 +35,7 @@ class FeedNotice:
 
 
 def parse_notices_page(html: bytes, page_url: str) -> list[FeedNotice]:
-    """Returns the notices in page order. Raises FeedError when the page has none."""
+    """Return the notices in page order. Raise FeedError when the page has none."""
     try:
         items = BeautifulSoup(html, "html.parser", from_encoding="utf-8").select(ITEM_SELECTOR)
     except ParserRejectedMarkup as error:
@@ -56,7 +56,7 @@ def remove_title_dates(title: str) -> str:
 
 
 def parse_line_names(title: str) -> list[list[str]]:
-    """Splits `title` into lines, and each line into what should be station names."""
+    """Split `title` into lines, and each line into what should be station names."""
     return [STATION_SEPARATOR.split(line.strip()) for line in title.partition("(")[0].split("/")]
 
 
@@ -93,7 +93,7 @@ def _extract_links(container: Tag, page_url: str) -> list[FeedLink]:
 
 
 def _extract_paragraphs(container: Tag) -> str:
-    """Returns plain text with a blank line between paragraphs and one line for each list item."""
+    """Return plain text with a blank line between paragraphs and one line for each list item."""
     # Line breaks in the HTML source are only whitespace.
     for text_node in list(container.strings):
         text_node.replace_with(re.sub(r"\s+", " ", text_node))

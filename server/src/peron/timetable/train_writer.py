@@ -28,7 +28,6 @@ TRAIN_COLUMNS = {
     "feed_trip_id": "text",
     "schedule_hash": "text",
     "state": "varchar",
-    "next_seq": "int4",
     "next_station_id": "text",
     "next_sched_time": "timestamptz",
     "progress": "float8",
@@ -77,9 +76,9 @@ def build_train_row(write: TrainWrite) -> Row:
     schedule = write.train.schedule
     origin_id, sched_dep, sched_arr = schedule.station_ids[0], write.times[1], write.times[-2]
     status = (
-        (TrainState.FINISHED.value, None, None, None, 1.0)
+        (TrainState.FINISHED.value, None, None, 1.0)
         if write.is_finished
-        else (TrainState.SCHEDULED.value, 0, origin_id, sched_dep, 0.0)
+        else (TrainState.SCHEDULED.value, origin_id, sched_dep, 0.0)
     )
     return (
         write.train.trip_id,

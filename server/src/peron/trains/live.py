@@ -21,7 +21,7 @@ EARLY_DEPARTURE_MARGIN = timedelta(hours=1)
 
 IS_UNFINISHED = Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING])
 NO_NEXT_STOP = dict.fromkeys(
-    ("next_seq", "next_station_id", "next_sched_time", "next_exp_time", "delay_min", "lat", "lon")
+    ("next_station_id", "next_sched_time", "next_exp_time", "delay_min", "lat", "lon")
 )
 """The column values of a train that is neither scheduled nor running."""
 WRITTEN_STOP_COLUMNS = ("trip_id", "seq", "exp_arr", "exp_dep", "passed", "cancelled")

@@ -66,7 +66,6 @@ class Train(Base):
     state: Mapped[TrainState] = mapped_column(server_default=TrainState.SCHEDULED.value)
     delay_min: Mapped[int | None]
     """Last known delay at the next stop, however old `live_updated_at` is."""
-    next_seq: Mapped[int | None]
     next_station_id: Mapped[str | None] = mapped_column(ForeignKey(Station.id))
     next_sched_time: Mapped[datetime | None]
     """Arrival at the next stop, or the departure while the train stands there."""

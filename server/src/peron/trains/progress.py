@@ -61,7 +61,6 @@ def set_position(
 
 
 def set_next_stop(train: Train, stop: StopTime | None, has_arrived: bool = False) -> None:
-    train.next_seq = stop.seq if stop else None
     train.next_station_id = stop.station_id if stop else None
     if stop is None:
         train.next_sched_time = train.next_exp_time = None

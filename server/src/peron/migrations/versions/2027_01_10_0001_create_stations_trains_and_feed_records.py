@@ -83,7 +83,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("delay_min", sa.Integer(), nullable=True),
-        sa.Column("next_seq", sa.Integer(), nullable=True),
         sa.Column("next_station_id", sa.Text(), nullable=True),
         sa.Column("next_sched_time", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_exp_time", sa.DateTime(timezone=True), nullable=True),
