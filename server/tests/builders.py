@@ -4,6 +4,7 @@ from datetime import date, time, timedelta
 
 from peron.clock import get_instant
 from peron.stations.models import Station
+from peron.timetable.importer import add_direct_routes
 from peron.trains.models import StopTime, Train, TrainCategory
 
 TODAY = date(2026, 5, 12)
@@ -70,5 +71,6 @@ async def create_train(session, number="4050", stops=None, run_date=TODAY, **tra
     session.add(train)
     await session.flush()
     session.add_all(stop_times)
+    await add_direct_routes(session, [tuple(stops)])
     await session.commit()
     return train

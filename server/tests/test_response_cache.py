@@ -30,6 +30,12 @@ async def test_error_is_not_cached(client, session):
     assert (await client.get(f"/stations/{ZAGREB}/board")).status_code == 200
 
 
+async def test_cached_body_does_not_answer_another_method(client):
+    await client.get("/stations")
+
+    assert (await client.post("/stations")).status_code == 405
+
+
 async def test_concurrent_misses_run_the_handler_once(app, client):
     router = APIRouter(route_class=CachedRoute)
     calls = []

@@ -26,7 +26,7 @@ from peron.realtime.hub import EventHub
 from peron.realtime.router import router as realtime_router
 from peron.realtime.schemas import build_message_schemas
 from peron.reports.router import router as reports_router
-from peron.response_cache import GZIP_LEVEL, ResponseCache
+from peron.response_cache import GZIP_LEVEL, CacheHitMiddleware, ResponseCache
 from peron.rides.router import router as rides_router
 from peron.settings import ApiSettings, load_settings
 from peron.stations.router import router as stations_router
@@ -108,6 +108,7 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     app.state.oidc_clients = create_oidc_clients(settings)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(CacheHitMiddleware, cache=app.state.response_cache)
     return app
 
 

@@ -12,12 +12,15 @@ from typing import Any
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from peron.clock import Clock
 
 GZIP_LEVEL = 4
 
 RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
+CacheKey = tuple[str, bytes]
 
 
 @dataclass
@@ -41,6 +44,10 @@ class CacheEntry:
     lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
+def get_cache_key(scope: Scope) -> CacheKey:
+    return scope["path"], scope["query_string"]
+
+
 class ResponseCache:
     """Keeps each URL's body for `ttl_seconds`. Concurrent misses run the handler once."""
 
@@ -48,7 +55,7 @@ class ResponseCache:
         self.clock = clock
         self.ttl = timedelta(seconds=ttl_seconds)
         self.cache_control = f"public, max-age={ttl_seconds}"
-        self.entries: OrderedDict[tuple[str, bytes], CacheEntry] = OrderedDict()
+        self.entries: OrderedDict[CacheKey, CacheEntry] = OrderedDict()
 
     def remove_expired_entries(self, now: datetime) -> None:
         # Every entry has the same TTL, so insertion order is expiry order.
@@ -58,26 +65,29 @@ class ResponseCache:
                 return
             self.entries.popitem(last=False)
 
-    async def get_body(self, request: Request, handler: RouteHandler) -> CachedBody:
+    def find_body(self, scope: Scope) -> CachedBody | None:
+        self.remove_expired_entries(self.clock.now())
+        entry = self.entries.get(get_cache_key(scope))
+        return entry.body if entry else None
+
+    async def load_body(self, request: Request, handler: RouteHandler) -> CachedBody:
         now = self.clock.now()
         self.remove_expired_entries(now)
-        key = (request.scope["path"], request.scope["query_string"])
-        entry = self.entries.get(key) or self.entries.setdefault(key, CacheEntry(now))
+        entry = self.entries.setdefault(get_cache_key(request.scope), CacheEntry(now))
         async with entry.lock:
             if entry.body is None:
                 entry.body = CachedBody(bytes((await handler(request)).body))
             return entry.body
 
-    async def build_response(self, request: Request, handler: RouteHandler) -> Response:
-        body = await self.get_body(request, handler)
+    def build_response(self, body: CachedBody, request_headers: Headers) -> Response:
         headers = {
             "ETag": body.etag,
             "Cache-Control": self.cache_control,
             "Vary": "Accept-Encoding",
         }
-        if body.etag.removeprefix("W/") in request.headers.get("If-None-Match", ""):
+        if body.etag.removeprefix("W/") in request_headers.get("If-None-Match", ""):
             return Response(status_code=304, headers=headers)
-        if "gzip" in request.headers.get("Accept-Encoding", ""):
+        if "gzip" in request_headers.get("Accept-Encoding", ""):
             headers["Content-Encoding"] = "gzip"
             return Response(body.gzip_content, headers=headers, media_type="application/json")
         return Response(body.content, headers=headers, media_type="application/json")
@@ -91,6 +101,20 @@ class CachedRoute(APIRoute):
 
         async def handle_request(request: Request) -> Response:
             cache: ResponseCache = request.app.state.response_cache
-            return await cache.build_response(request, handler)
+            return cache.build_response(await cache.load_body(request, handler), request.headers)
 
         return handle_request
+
+
+class CacheHitMiddleware:
+    """Answers a hit before routing, which costs several times as much as the hit itself."""
+
+    def __init__(self, app: ASGIApp, cache: ResponseCache) -> None:
+        self.app = app
+        self.cache = cache
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope.get("method") == "GET" and (body := self.cache.find_body(scope)):
+            await self.cache.build_response(body, Headers(scope=scope))(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)

@@ -48,6 +48,14 @@ async def test_window_is_two_days_back_to_31_ahead(import_tables, session):
     assert window.one() == (date(2026, 5, 10), date(2026, 6, 12))
 
 
+async def test_next_date_finds_an_imported_train(import_tables, client):
+    await import_tables(build_gtfs_tables())
+
+    response = await client.get(f"/timetable?from={ZAGREB}&to=karlovac&date={TODAY}&time=23:00")
+
+    assert response.json()["nextDate"] == "2026-05-13"
+
+
 async def test_stations_have_slug_ids_and_departure_counts(import_tables, client):
     await import_tables(build_gtfs_tables())
 

@@ -137,6 +137,13 @@ async def test_next_date_is_the_next_searchable_date_with_a_train(
     assert (await search()).json()["nextDate"] == expected_date
 
 
+async def test_next_date_is_null_when_trains_run_only_in_reverse(session, search):
+    stops = {"karlovac": "08:00", ZAGREB: "09:00"}
+    await create_train(session, stops=stops, run_date=TODAY + timedelta(days=1))
+
+    assert (await search()).json()["nextDate"] is None
+
+
 async def test_today_is_the_date_in_zagreb(search, clock):
     clock.set_time(parse_time("00:30"))
 

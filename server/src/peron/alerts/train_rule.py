@@ -14,7 +14,7 @@ from peron.favourites.models import FavouriteTrain
 from peron.trains.freshness import LIVE_VALUE_MAX_AGE
 from peron.trains.models import StopTime, Train, TrainState
 from peron.trains.schemas import TrainSummary
-from peron.trains.service import PAST_DAY_COUNT, find_train_summaries
+from peron.trains.service import PAST_DAY_COUNT, TRAIN_SUMMARIES, fetch_train_summaries
 from peron.users.models import User
 
 DELAY_THRESHOLD_MINUTES = 10
@@ -99,9 +99,8 @@ async def find_train_candidates(session: AsyncSession, now: datetime) -> list[Al
     """Return the disruptions that hold now and started after the train was saved."""
     candidates = []
     for kind, is_disrupted in build_disruption_filters(now).items():
-        trains = {
-            train.trip_id: train for train in await find_train_summaries(session, now, is_disrupted)
-        }
+        summaries = await fetch_train_summaries(session, now, TRAIN_SUMMARIES.where(is_disrupted))
+        trains = {train.trip_id: train for train in summaries}
         rows = await session.execute(
             select(FavouriteTrain.user_id, TrainDisruption.trip_id, TrainDisruption.started_at)
             .join_from(TrainDisruption, Train)

@@ -3,18 +3,14 @@
 from collections.abc import Iterable, Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from peron.clock import get_day_bounds, get_local_date
 from peron.notices.models import Notice
 from peron.notices.service import list_notices
-from peron.trains.models import Train
 from peron.trains.schemas import TrainDetail
 
 MIN_SHARED_STATION_COUNT = 2
-
-TRAIN_PATH = select(Train.path_station_ids).where(Train.trip_id == bindparam("trip_id"))
 
 NoticeLineSet = tuple[str, frozenset[str]]
 """A notice's id, and the station ids of one of its lines."""
@@ -71,21 +67,16 @@ class NoticeMatcherCache:
         return matcher
 
 
-async def find_train_notice_ids(
-    session: AsyncSession,
-    matcher: NoticeMatcher,
-    train: TrainDetail,
-    from_id: str | None,
-    to_id: str | None,
+def find_train_notice_ids(
+    matcher: NoticeMatcher, train: TrainDetail, from_id: str | None, to_id: str | None
 ) -> list[str]:
     """Match the part of `train` from `from_id` to `to_id`, or its own ends in their place."""
     stops = train.stops
     first_stop = next((stop for stop in stops[:-1] if stop.station_id == from_id), stops[0])
     later_stops = stops[first_stop.seq + 1 :]
     last_stop = next((stop for stop in later_stops if stop.station_id == to_id), stops[-1])
-    path = (await session.scalars(TRAIN_PATH, {"trip_id": train.trip_id})).one()
     return matcher.find_notice_ids(
-        path[first_stop.path_index : last_stop.path_index + 1],
+        train.path_station_ids[first_stop.path_index : last_stop.path_index + 1],
         first_stop.sched_dep or train.sched_dep,
         last_stop.sched_arr or train.sched_arr,
     )

@@ -2,9 +2,10 @@
 
 import asyncio
 from collections import Counter
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from itertools import combinations
 
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -17,11 +18,12 @@ from peron.feeds.errors import FeedError
 from peron.feeds.gtfs import GtfsFeed, parse_gtfs_feed
 from peron.stations.models import Station
 from peron.timetable.expansion import DatedTrain, expand_trains
-from peron.timetable.models import TimetableFeed
+from peron.timetable.models import DirectRoute, TimetableFeed
 from peron.timetable.service import FUTURE_DAY_COUNT
-from peron.timetable.train_writer import write_trains
+from peron.timetable.train_writer import copy_rows, write_trains
 from peron.trains.live import NO_NEXT_STOP, run_live_step
 from peron.trains.models import Train, TrainState
+from peron.trains.paths import StopPattern
 from peron.trains.service import PAST_DAY_COUNT
 
 ProgressCallback = Callable[[str], None]
@@ -75,6 +77,14 @@ async def write_stations(
     return len(rows)
 
 
+async def add_direct_routes(session: AsyncSession, patterns: Iterable[StopPattern]) -> None:
+    routes = {route for pattern in set(patterns) for route in combinations(pattern, 2)}
+    stored_routes = await session.execute(select(DirectRoute.from_id, DirectRoute.to_id))
+    routes.difference_update(map(tuple, stored_routes))
+    columns = {"from_id": "text", "to_id": "text"}
+    await copy_rows(session, DirectRoute.__tablename__, columns, sorted(routes))
+
+
 async def load_schedule_hashes(session: AsyncSession, first_date: date) -> dict[str, str]:
     rows = await session.execute(
         select(Train.trip_id, Train.schedule_hash).where(
@@ -108,6 +118,7 @@ async def write_timetable(
 
     await acquire_transaction_lock(session, AdvisoryLock.TRAIN_WRITES)
     station_count = await write_stations(session, feed, trains)
+    await add_direct_routes(session, (train.schedule.station_ids for train in trains))
     # A feed says nothing about the dates before its first one, so their trains stay.
     first_date = max(today - timedelta(days=PAST_DAY_COUNT), feed.first_service_date)
     stored_hashes = await load_schedule_hashes(session, first_date)

@@ -4,6 +4,7 @@ from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from peron.database import Base
+from peron.trains.models import BYTEWISE_TEXT
 
 
 class TimetableFeed(Base):
@@ -21,3 +22,15 @@ class TimetableFeed(Base):
     imported_on: Mapped[date]
     """The date around which the window of dated trains was last built."""
     last_service_date: Mapped[date]
+
+
+class DirectRoute(Base):
+    """Two stations that an imported train has called at in this order. Rows are never deleted.
+
+    Without a row, a search skips the scan of 30 days of departures for `next_date`.
+    """
+
+    __tablename__ = "direct_route"
+
+    from_id: Mapped[str] = mapped_column(BYTEWISE_TEXT, primary_key=True)
+    to_id: Mapped[str] = mapped_column(BYTEWISE_TEXT, primary_key=True)

@@ -12,7 +12,7 @@ from peron.database import RowValues, fetch_rows
 from peron.errors import ApiError, ErrorCode
 from peron.stations.models import Station
 from peron.stations.service import SameStationError, StationNotFoundError
-from peron.timetable.models import TimetableFeed
+from peron.timetable.models import DirectRoute, TimetableFeed
 from peron.timetable.schemas import TimetableResponse, Trip
 from peron.trains.freshness import (
     LIVE_FEED_UPDATED_AT,
@@ -32,11 +32,15 @@ MAX_TRIP_DURATION = timedelta(days=2)
 
 departure = StopTime.__table__.alias("departure")
 arrival = StopTime.__table__.alias("arrival")
+is_direct_route = exists().where(
+    DirectRoute.from_id == bindparam("from_id"), DirectRoute.to_id == bindparam("to_id")
+)
 
 # The statements are built once: building one costs more than PostgreSQL needs to run it.
 search_context = select(
     exists().where(Station.id == bindparam("from_id")).label("has_from_station"),
     exists().where(Station.id == bindparam("to_id")).label("has_to_station"),
+    is_direct_route.label("is_direct_route"),
     # The imported window ends early when no worker has extended it.
     select(
         func.least(TimetableFeed.last_service_date, TimetableFeed.imported_on + FUTURE_DAY_COUNT)
@@ -69,6 +73,8 @@ DIRECT_TRIPS = (
     .join(Train, Train.trip_id == departure.c.trip_id)
     .join(Station, Station.id == Train.destination_id)
     .where(
+        # PostgreSQL evaluates this first, and reads no stop time when it is false.
+        is_direct_route,
         departure.c.station_id == bindparam("from_id"),
         departure.c.sched_dep >= bindparam("earliest_sched_dep"),
         departure.c.sched_dep < bindparam("end"),
@@ -204,8 +210,9 @@ async def search_timetable(
         )
 
     trips = build_trips(rows, search, now)
+    can_have_next_date = not trips and context["is_direct_route"]
     return TimetableResponse(
         trips=trips,
-        next_date=None if trips else await find_next_date(session, search, last_date),
+        next_date=await find_next_date(session, search, last_date) if can_have_next_date else None,
         live_data_available=is_live_feed_fresh(context["feed_updated_at"], now),
     )

@@ -194,7 +194,7 @@ async def write_trains(session: AsyncSession, trains: Sequence[DatedTrain], now:
     # Searches and the live step need statistics at once; autovacuum would take up to a minute.
     await session.execute(
         text(
-            "ANALYZE station, train (trip_id, run_date, state), "
+            "ANALYZE station, direct_route, train (trip_id, run_date, state), "
             "stop_time (trip_id, station_id, sched_arr, sched_dep)"
         )
     )

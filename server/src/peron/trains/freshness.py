@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from peron.database import fetch_rows
 from peron.trains.models import LiveFeed
 
 LIVE_VALUE_MAX_AGE = timedelta(minutes=10)
@@ -26,7 +27,8 @@ def is_live_feed_fresh(feed_updated_at: datetime | None, now: datetime) -> bool:
 
 
 async def is_live_data_available(session: AsyncSession, now: datetime) -> bool:
-    return is_live_feed_fresh(await session.scalar(LIVE_FEED_UPDATED_AT), now)
+    rows = await fetch_rows(session, LIVE_FEED_UPDATED_AT)
+    return any(is_live_feed_fresh(row["updated_at"], now) for row in rows)
 
 
 def get_delay_minutes(scheduled: datetime | None, expected: datetime | None) -> int | None:

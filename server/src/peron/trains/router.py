@@ -25,7 +25,7 @@ async def list_trains(
     The first run is the one that a saved train number means.
     """
     if number:
-        trains = await service.find_todays_runs(session, [number], now)
+        trains = await service.find_todays_runs(session, number, now)
     else:
         trains = await service.list_running_trains(session, now)
     return TrainsResponse(
@@ -45,7 +45,7 @@ async def get_train(
     """`from` and `to`, the passenger's stations, narrow `noticeIds` when the train calls there."""
     detail = await service.get_train_detail(session, trip_id, now)
     notice_matcher = await get_notice_matcher(request, session, now)
-    detail.notice_ids = await find_train_notice_ids(session, notice_matcher, detail, from_id, to_id)
+    detail.notice_ids = find_train_notice_ids(notice_matcher, detail, from_id, to_id)
     return detail
 
 

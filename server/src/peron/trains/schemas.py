@@ -81,6 +81,8 @@ class TrainDetail(TrainSummary):
     notice_ids: list[str]
     """The notices that affect the train, between `from` and `to` when the request names them."""
     live_data_available: bool
+    path_station_ids: list[str] = Field(exclude=True)
+    """Every station on the way, for matching notices."""
 
 
 class TrainsResponse(Schema):

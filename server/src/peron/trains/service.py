@@ -1,9 +1,9 @@
 """Reads of trains. The worker has already written their status."""
 
-from collections.abc import Collection
+from collections.abc import Mapping
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, or_, select
+from sqlalchemy import ColumnElement, Executable, bindparam, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -12,7 +12,12 @@ from peron.database import RowValues, build_membership_filter, fetch_rows
 from peron.errors import ApiError, ErrorCode
 from peron.stations.models import Station
 from peron.trains import schemas
-from peron.trains.freshness import get_delay_minutes, is_live_data_available, is_live_value_fresh
+from peron.trains.freshness import (
+    LIVE_FEED_UPDATED_AT,
+    get_delay_minutes,
+    is_live_feed_fresh,
+    is_live_value_fresh,
+)
 from peron.trains.models import StopTime, Train, TrainState
 
 PAST_DAY_COUNT = 2
@@ -44,7 +49,23 @@ TRAIN_SUMMARIES = (
     .outerjoin(NextStation, NextStation.id == Train.next_station_id)
     .order_by(func.length(Train.number), Train.number, Train.trip_id)
 )
-TRAIN_SUMMARY = TRAIN_SUMMARIES.where(Train.trip_id == bindparam("trip_id"))
+RECENT_TRAINS = TRAIN_SUMMARIES.where(
+    ~Train.withdrawn, Train.run_date.between(bindparam("first_run_date"), bindparam("today"))
+)
+RUNNING_TRAINS = RECENT_TRAINS.where(Train.state == TrainState.RUNNING)
+TODAYS_RUNS = RECENT_TRAINS.where(
+    Train.number == bindparam("number"),
+    or_(
+        Train.run_date == bindparam("today"),
+        Train.sched_dep >= bindparam("day_start"),
+        Train.state == TrainState.SCHEDULED,
+        Train.state == TrainState.RUNNING,
+        Train.cancelled & (Train.sched_arr > bindparam("now")),
+    ),
+)
+TRAIN_DETAIL = TRAIN_SUMMARIES.add_columns(
+    Train.path_station_ids, LIVE_FEED_UPDATED_AT.scalar_subquery().label("feed_updated_at")
+).where(Train.trip_id == bindparam("trip_id"))
 STOPS = (
     select(StopTime.__table__, Station.name.label("station_name"), Station.lat, Station.lon)
     .join_from(StopTime, Station, Station.id == StopTime.station_id)
@@ -91,45 +112,38 @@ def build_train_summary(row: RowValues, now: datetime) -> schemas.TrainSummary:
     return schemas.TrainSummary.model_validate(row)
 
 
-async def find_train_summaries(
-    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+async def fetch_train_summaries(
+    session: AsyncSession,
+    now: datetime,
+    statement: Executable,
+    parameters: Mapping[str, object] | None = None,
 ) -> list[schemas.TrainSummary]:
-    rows = await fetch_rows(session, TRAIN_SUMMARIES.where(*conditions))
+    """Run `statement`, which is `TRAIN_SUMMARIES` with a filter."""
+    rows = await fetch_rows(session, statement, parameters)
     return [build_train_summary(row, now) for row in rows]
 
 
-def build_recent_train_filter(now: datetime) -> ColumnElement[bool]:
+def build_run_date_parameters(now: datetime) -> dict[str, object]:
     today = get_local_date(now)
-    return ~Train.withdrawn & Train.run_date.between(today - timedelta(days=PAST_DAY_COUNT), today)
+    return {"first_run_date": today - timedelta(days=PAST_DAY_COUNT), "today": today}
 
 
 async def list_running_trains(session: AsyncSession, now: datetime) -> list[schemas.TrainSummary]:
-    return await find_train_summaries(
-        session, now, build_recent_train_filter(now), Train.state == TrainState.RUNNING
-    )
+    return await fetch_train_summaries(session, now, RUNNING_TRAINS, build_run_date_parameters(now))
 
 
 async def find_todays_runs(
-    session: AsyncSession, numbers: Collection[str], now: datetime
+    session: AsyncSession, number: str, now: datetime
 ) -> list[schemas.TrainSummary]:
-    """Return the runs of `numbers` that belong to today or have not finished.
+    """Return the runs of `number` that belong to today or have not finished.
 
-    The first run of each number is the one that a saved number means: the run with the plain
-    `trip_id`, and among those the earliest that has not ended.
+    The first is the one that a saved number means: the run with the plain `trip_id`, and among
+    those the earliest that has not ended.
     """
-    today = get_local_date(now)
-    day_start, _ = get_day_bounds(today)
-    runs = await find_train_summaries(
-        session,
-        now,
-        build_recent_train_filter(now),
-        Train.number.in_(numbers),
-        or_(
-            Train.run_date == today,
-            Train.sched_dep >= day_start,
-            Train.state.in_([TrainState.SCHEDULED, TrainState.RUNNING]),
-            Train.cancelled & (Train.sched_arr > now),
-        ),
+    day_start, _ = get_day_bounds(get_local_date(now))
+    parameters = {"number": number, "day_start": day_start, "now": now}
+    runs = await fetch_train_summaries(
+        session, now, TODAYS_RUNS, build_run_date_parameters(now) | parameters
     )
 
     def get_rank(run: schemas.TrainSummary) -> tuple[bool, bool, datetime]:
@@ -157,14 +171,16 @@ async def get_train_detail(
     session: AsyncSession, trip_id: str, now: datetime
 ) -> schemas.TrainDetail:
     parameters = {"trip_id": trip_id}
-    train_rows = await fetch_rows(session, TRAIN_SUMMARY, parameters)
+    train_rows = await fetch_rows(session, TRAIN_DETAIL, parameters)
     if not train_rows:
         raise TrainNotFoundError(trip_id)
-    summary = build_train_summary(train_rows[0], now)
+    [train_row] = train_rows
+    summary = build_train_summary(train_row, now)
     stops = [build_stop(row, summary) for row in await fetch_rows(session, STOPS, parameters)]
     return schemas.TrainDetail(
         **dict(summary),
         stops=stops,
         notice_ids=[],
-        live_data_available=await is_live_data_available(session, now),
+        live_data_available=is_live_feed_fresh(train_row["feed_updated_at"], now),
+        path_station_ids=train_row["path_station_ids"],
     )
