@@ -9,8 +9,8 @@ import { formatTime, getDate, getDayDifference, type Instant } from './time';
 const DATE_PATTERNS = {
   weekday: { en: 'EEE', hr: 'EEE' },
   dayOfMonth: { en: 'd', hr: 'd' },
-  short: { en: 'd MMM', hr: 'd. M.' },
-  medium: { en: 'EEE d MMM', hr: 'EEE d. M.' },
+  short: { en: 'd MMM', hr: 'd.\u00A0M.' },
+  medium: { en: 'EEE d MMM', hr: 'EEE d.\u00A0M.' },
   long: { en: 'EEEE d MMMM', hr: 'EEEE, d. MMMM' },
 };
 

@@ -15,12 +15,14 @@ interface BannerProps {
 export function Banner({ message, icon, tone }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  // The neutral fill is too close to the page and the map to outline the banner.
+  const borderColor = colors[tone === 'neutral' ? 'border' : background];
   return (
     <View
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { backgroundColor: colors[background], borderColor }]}
     >
       <Icon name={icon} color={foreground} />
       <Text variant="label" weight="medium" color={foreground} style={styles.message}>
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
+    borderWidth: 1,
     borderRadius: RADIUS.control,
   },
   message: { flex: 1 },

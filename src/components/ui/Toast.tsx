@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.headerControl,
+    backgroundColor: colors.toastBackground,
   },
   message: { flex: 1, paddingVertical: SPACING.md },
 }));
