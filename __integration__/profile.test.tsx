@@ -143,6 +143,15 @@ describe('a signed-in user', () => {
     expect(device.backend.auth.users.has(user.id)).toBe(true);
   });
 
+  it('cannot cancel a deletion that has been sent', async () => {
+    device.backend.api.handle('delete', '/me', () => new Promise(() => undefined));
+    await press('Delete account');
+
+    await press('Delete for good');
+
+    expect(screen.getByLabelText('Cancel')).toBeDisabled();
+  });
+
   it('stays signed in, with a message, when the deletion fails', async () => {
     await device.setOnline(false);
     await press('Delete account');

@@ -3,6 +3,7 @@ import { impactAsync } from 'expo-haptics';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
 import { buildReport } from '../dev/fakeApi/reportRoutes';
+import { buildRide } from '../dev/fakeApi/rideRoutes';
 import { delayTrain } from '../dev/fakeApi/trainRoutes';
 import { LIGHT_COLORS } from '../src/theme';
 import {
@@ -14,7 +15,7 @@ import {
   setAppState,
   typeText,
 } from './support/app';
-import { launchSignedIn, submitSignIn } from './support/auth';
+import { launchSignedIn, readAsyncStorage, submitSignIn } from './support/auth';
 import {
   launchWithActiveRide,
   REPORTS_PATH,
@@ -225,6 +226,17 @@ describe('flagging', () => {
     expect(device.backend.api.getRequests('post', '/reports/{id}/flags')).toEqual([]);
   });
 
+  it('hides the confirmation while a 401 has sign-in open', async () => {
+    await launchSignedIn(REPORTS_PATH);
+    await press('Flag report: Crowded');
+    device.backend.auth.userIdsByToken.clear();
+
+    await press('Flag report');
+
+    expect(screen.getByText('Sign in again')).toBeOnTheScreen();
+    expect(screen.queryByText('Flag this report?', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('lets a guest sign in, and then asks for the confirmation', async () => {
     device.backend.auth.addUser();
     await launchApp(REPORTS_PATH);
@@ -335,6 +347,54 @@ describe('Post Report', () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('No seats left');
+  });
+
+  it('stays open until a pending post has its outcome', async () => {
+    await launchWithActiveRide();
+    device.backend.api.handle('post', REPORTS_ROUTE, async () => {
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      throw new Refusal(409, 'report_limit_reached');
+    });
+    await postReport();
+
+    await press('Close');
+    await advanceTime(5000);
+
+    expect(screen.getByText(/10 reports on this ride/)).toBeOnTheScreen();
+  });
+
+  it('keeps the draft across a 401', async () => {
+    await launchWithActiveRide();
+    device.backend.auth.userIdsByToken.clear();
+    await postReport();
+
+    await submitSignIn();
+    await press('Post report');
+
+    expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('No seats left');
+  });
+
+  it("does not show another account's draft", async () => {
+    await launchWithActiveRide();
+    device.backend.auth.addUser({ id: 'user-marko', email: 'marko@example.com' });
+    device.backend.rides.activeRidesByUserId.set('user-marko', buildRide(TRAIN));
+    device.backend.auth.userIdsByToken.clear();
+    await postReport();
+
+    await submitSignIn('marko@example.com');
+    await press('Post report');
+
+    expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('');
+  });
+
+  it('removes the draft from the device at sign-out', async () => {
+    await launchWithActiveRide();
+    await fillForm();
+    await restartApp('profile');
+
+    await press('Sign out');
+
+    expect(await readAsyncStorage()).not.toContain('No seats left');
   });
 
   it('keeps the draft of a failed post across a restart', async () => {

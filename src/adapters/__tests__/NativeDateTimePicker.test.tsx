@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -37,7 +38,9 @@ const TIME_PROPS = { mode: 'time', value: '16:07', resetLabel: 'Now' };
 
 function renderPicker(props) {
   const callbacks = { onSelect: jest.fn(), onCancel: jest.fn(), onReset: jest.fn() };
-  render(<NativeDateTimePicker title="Picker" {...props} {...callbacks} />);
+  render(<NativeDateTimePicker title="Picker" {...props} {...callbacks} />, {
+    wrapper: NavigationContainer,
+  });
   return callbacks;
 }
 

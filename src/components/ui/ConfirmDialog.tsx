@@ -28,11 +28,16 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <Dialog title={title} onClose={onCancel} isBusy={isLoading}>
       <Text color="secondaryText">{message}</Text>
       {error !== undefined && <Banner tone="danger" icon="alert-circle-outline" message={error} />}
       <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isDisabled={isLoading}
+        onPress={onCancel}
+      />
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,23 +13,33 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { useDialogRegistration } from './dialogVisibility';
 import { Text } from './Text';
 
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** Ignores the backdrop and Android's back button, so that a request's outcome is seen. */
+  isBusy?: boolean;
   children: ReactNode;
   /** Stays in view below the scrolling content, above the keyboard too. */
   footer?: ReactNode;
 }
 
-/** A modal sheet at the bottom edge, open while it is mounted. */
-export function Dialog({ title, onClose, children, footer }: DialogProps): ReactElement {
+/** A modal sheet at the bottom edge, open while it is mounted and its screen is focused. */
+export function Dialog({ title, onClose, isBusy, children, footer }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
   const scrollViewRef = useRef<ScrollView>(null);
+  // A modal would cover a screen that a 401, a link or a tapped alert opens.
+  const isVisible = useIsFocused();
+  useDialogRegistration(isVisible);
+
+  function requestClose(): void {
+    if (!isBusy) onClose();
+  }
 
   // A dialog's text field is at its end, which the keyboard would push out of view.
   const scrollToTextField = useCallback(() => {
@@ -42,12 +53,13 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -56,7 +68,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
         <Pressable
           role="button"
           accessibilityLabel={t('common.close')}
-          onPress={onClose}
+          onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.sheet}>

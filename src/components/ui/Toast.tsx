@@ -4,6 +4,7 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { createThemedStyles, RADIUS, SIZES, SPACING } from '../../theme';
+import { runAfterDialogsClose } from './dialogVisibility';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -15,6 +16,8 @@ const BOTTOM_OFFSET = 104;
 interface ToastOptions {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Runs when the toast's duration has elapsed, even if it closed earlier. */
+  onTimeout?: () => void;
 }
 
 function Toast({ message, action }: ToastOptions): ReactElement {
@@ -44,24 +47,30 @@ function ToastPresence({ children }: { children: ReactNode }): ReactNode {
 
 const useToastQueue = createToastHook(ToastTransition, ToastPresence);
 
-/** Returns the function that shows a toast. A new toast replaces the current one. */
+/**
+ * Returns the function that shows a toast. A new toast replaces the current one, and waits while a
+ * dialog is open.
+ */
 export function useToast(): (options: ToastOptions) => void {
   const { show, close, closeAll } = useToastQueue();
   return useCallback(
-    ({ message, action }) => {
-      closeAll();
-      AccessibilityInfo.announceForAccessibility(message);
-      show({
-        duration: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-        render: ({ id }) => {
-          const runAction = (): void => {
-            close(id);
-            action?.onPress();
-          };
-          return <Toast message={message} action={action && { ...action, onPress: runAction }} />;
-        },
-      });
-    },
+    ({ message, action, onTimeout }) =>
+      runAfterDialogsClose(() => {
+        const duration = action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+        closeAll();
+        AccessibilityInfo.announceForAccessibility(message);
+        show({
+          duration,
+          render: ({ id }) => {
+            const runAction = (): void => {
+              close(id);
+              action?.onPress();
+            };
+            return <Toast message={message} action={action && { ...action, onPress: runAction }} />;
+          },
+        });
+        if (onTimeout) setTimeout(onTimeout, duration);
+      }),
     [show, close, closeAll],
   );
 }

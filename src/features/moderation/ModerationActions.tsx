@@ -78,7 +78,8 @@ export function ModerationActions({ report }: { report: FlaggedReport }): ReactE
             name: authorName ?? t('reports.formerPassenger'),
           })}
           confirmLabel={t('moderation.suspendConfirm')}
-          isLoading={isPending}
+          // Offline, the refetch after the action is paused, and the dialog must stay closable.
+          isLoading={isPending && isOnline}
           error={errorMessage}
           onConfirm={() => mutate('suspend-author')}
           onCancel={() => setIsConfirming(false)}

@@ -73,7 +73,7 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
   );
 
   return (
-    <Dialog title={t('reports.postTitle')} onClose={onClose} footer={footer}>
+    <Dialog title={t('reports.postTitle')} onClose={onClose} isBusy={isPending} footer={footer}>
       <Text variant="label" color="secondaryText" style={styles.audience}>
         {t('reports.postAudience', { number: ride.trainNumber })}
       </Text>
