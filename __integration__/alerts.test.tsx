@@ -5,7 +5,7 @@ import { buildDelayAlert } from '../dev/fakeApi/alertRoutes';
 import { Refusal } from '../dev/fakeApi/FakeApi';
 import { advanceTime, device, launchApp, press, restartApp, setAppState } from './support/app';
 import { launchSignedIn } from './support/auth';
-import { sendServerMessage, TRAIN, TRAIN_PATH } from './support/rides';
+import { launchWithActiveRide, sendServerMessage, TRAIN, TRAIN_PATH } from './support/rides';
 
 const ALERT = buildDelayAlert(TRAIN);
 const ALERT_TITLE = 'Train 702 is 12 minutes late';
@@ -95,9 +95,54 @@ describe('delivery', () => {
 
     expect(getNotificationTitles()).toEqual([ALERT_TITLE]);
   });
+});
 
-  it('shows a toast that opens the train when notifications are off', async () => {
-    device.notifier.permission = 'blocked';
+describe('with notifications off', () => {
+  const TOAST_DURATION_MS = 6000;
+  const SECOND_ALERT = { ...ALERT, id: 'second', trainNumber: '4058' };
+  const SECOND_TITLE = 'Train 4058 is 12 minutes late';
+
+  it('shows alerts that arrive together one after another', async () => {
+    device.backend.alerts.pending = [ALERT, SECOND_ALERT];
+
+    await launchSignedIn();
+    expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
+    await advanceTime(TOAST_DURATION_MS);
+
+    expect(screen.getByText(SECOND_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows a waiting alert after a restart', async () => {
+    device.backend.alerts.pending = [ALERT, SECOND_ALERT];
+    await launchSignedIn();
+
+    await restartApp();
+
+    expect(screen.getByText(SECOND_TITLE)).toBeOnTheScreen();
+  });
+
+  it('drops a waiting alert at sign-out', async () => {
+    device.backend.alerts.pending = [ALERT, SECOND_ALERT];
+    await launchSignedIn('profile');
+
+    await press('Sign out');
+    await advanceTime(TOAST_DURATION_MS);
+
+    expect(screen.queryByText(SECOND_TITLE)).toBeNull();
+  });
+
+  it('shows an alert once the dialog that would cover it has closed', async () => {
+    await launchWithActiveRide();
+    await press('Post report');
+    await emitAlert();
+    await advanceTime(TOAST_DURATION_MS);
+
+    await press('Close');
+
+    expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows a toast that opens the train', async () => {
     await launchSignedIn();
 
     await emitAlert();

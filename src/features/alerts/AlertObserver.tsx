@@ -29,16 +29,15 @@ export function AlertObserver(): null {
   useIncomingAlerts(async (alert) => {
     const { title, body } = formatAlert(alert, t);
     const target = getAlertTarget(alert);
-    const showInApp = (): void =>
-      showToast({
-        message: title,
-        action: { label: t('alerts.view'), onPress: () => openTarget(target) },
-      });
+    const action = { label: t('alerts.view'), onPress: () => openTarget(target) };
+    // Resolves at the toast's timeout, because the next alert's toast would replace it.
+    const showInApp = (): Promise<void> =>
+      new Promise((resolve) => showToast({ message: title, action, onTimeout: resolve }));
     try {
       if ((await notifier.getPermission()) !== 'granted') return showInApp();
       await notifier.show({ id: alert.id, title, body, data: target });
     } catch {
-      showInApp();
+      await showInApp();
     }
   });
 

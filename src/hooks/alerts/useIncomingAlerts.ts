@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
 import type { Alert } from '../../domain/alerts';
@@ -46,25 +46,36 @@ function usePendingAlerts(userId: string | undefined): { alerts?: Alert[]; fetch
   return { alerts: data, fetchedAt: dataUpdatedAt };
 }
 
-/** Calls `showAlert` once for each of the user's alerts, whether it was pushed or fetched. */
+/**
+ * Calls `showAlert` once for each of the user's alerts, whether it was pushed or fetched. The next
+ * call waits until the promise of the previous one has resolved.
+ */
 export function useIncomingAlerts(showAlert: (alert: Alert) => Promise<void>): void {
   const { api, pushGateway } = useServices();
   const store = useStore<RootState>();
   const userId = useCurrentUser()?.id;
   const { alerts, fetchedAt } = usePendingAlerts(userId);
+  const lastDelivery = useRef(Promise.resolve());
   usePushRegistration(userId);
 
-  const receiveAlert = useEffectEvent(async (alert: Alert) => {
-    if (!store.getState().alerts.shownAlertIds.includes(alert.id)) {
-      store.dispatch(markAlertShown(alert.id));
-      await showAlert(alert);
-    }
+  async function deliverAlert(alert: Alert): Promise<void> {
+    const state = store.getState();
+    // The session can end while the alert waits for its turn.
+    if (state.session.user?.id !== userId) return;
     // After a failure the server lists the alert again, which repeats this request.
-    await api
+    api
       .PUT('/me/alerts/{id}/acknowledgement', { params: { path: { id: alert.id } } })
       .catch(() => undefined);
+    if (state.alerts.shownAlertIds.includes(alert.id)) return;
+    store.dispatch(markAlertShown(alert.id));
+    await showAlert(alert);
+  }
+
+  const enqueueAlert = useEffectEvent((alert: Alert) => {
+    const deliver = (): Promise<void> => deliverAlert(alert);
+    lastDelivery.current = lastDelivery.current.then(deliver, deliver);
   });
 
-  useEffect(() => pushGateway.onMessage((alert) => void receiveAlert(alert)), [pushGateway]);
-  useEffect(() => alerts?.forEach((alert) => void receiveAlert(alert)), [alerts, fetchedAt]);
+  useEffect(() => pushGateway.onMessage((alert) => enqueueAlert(alert)), [pushGateway]);
+  useEffect(() => alerts?.forEach((alert) => enqueueAlert(alert)), [alerts, fetchedAt]);
 }
