@@ -153,6 +153,29 @@ describe('Ride Confirm', () => {
     expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  it('does not prompt again on a reconnect', async () => {
+    device.location.promptResult = 'denied';
+    await startRide();
+
+    await device.setOnline(false);
+    await device.setOnline(true);
+    await advanceTime();
+
+    expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not show a confirmation to the account that signs in after a 401', async () => {
+    await startRide();
+    device.backend.auth.addUser({ id: 'user-marko', email: 'marko@example.com' });
+    device.backend.api.refuse('post', '/rides', new Refusal(422, 'ride_too_far'));
+    device.backend.auth.userIdsByToken.clear();
+    await advanceTime(30_000);
+
+    await submitSignIn('marko@example.com');
+
+    expect(screen.getByText("We couldn't place you on this train")).toBeOnTheScreen();
+  });
+
   it('waits while offline, and confirms after reconnecting', async () => {
     await device.setOnline(false);
     await launchSignedIn(`${TRAIN_PATH}/ride`);

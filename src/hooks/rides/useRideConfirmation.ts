@@ -51,10 +51,23 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
     return 'confirmed';
   }
 
-  const { mutate, data: outcome, error, isPending } = useMutation({ mutationFn: confirmRide });
+  const {
+    mutate,
+    reset,
+    data: outcome,
+    error,
+    isPending,
+  } = useMutation({ mutationFn: confirmRide });
+  const lacksPermission = PERMISSION_OUTCOMES.includes(outcome);
 
+  // An outcome belongs to its account, and another one can sign in after a 401.
+  useEffect(() => {
+    if (!isSignedIn) reset();
+  }, [isSignedIn, reset]);
+
+  // A reconnect must not prompt again: Android treats a second denial as permanent.
   const startAttempt = useEffectEvent(() => {
-    if (outcome !== 'confirmed' && !isPending) mutate();
+    if (outcome !== 'confirmed' && !lacksPermission && !isPending) mutate();
   });
   useEffect(() => {
     if (isSignedIn && isOnline) startAttempt();
@@ -62,7 +75,7 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
 
   // Reads the permission without a prompt: on Android a prompt is itself a return to the foreground.
   const resumeAfterSettings = useEffectEvent(async () => {
-    if (!PERMISSION_OUTCOMES.includes(outcome)) return;
+    if (!lacksPermission) return;
     if ((await location.getPermission()) === 'granted') mutate();
   });
   useEffect(() => {
