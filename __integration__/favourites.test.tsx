@@ -211,6 +211,17 @@ describe('edit queue', () => {
     expect(getServerRoutes()).toHaveLength(1);
   });
 
+  it('warns before a sign-out discards an edit that a server error holds back', async () => {
+    await launchSignedIn(RESULT_PATH);
+    device.backend.api.refuse('put', ROUTE_PATH, new Refusal(503, 'database_unavailable'));
+    await press('Save route');
+    await restartApp('profile');
+
+    await press('Sign out');
+
+    expect(screen.getByText(/haven't synced yet will be lost/)).toBeOnTheScreen();
+  });
+
   it('keeps an accepted edit when an older list response arrives after it', async () => {
     await launchSignedIn(RESULT_PATH);
     const responders = [];

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
 import { ApiError } from '../src/lib/apiError';
@@ -242,6 +243,18 @@ describe('provider sign-in', () => {
     await press('Save name');
 
     expect(screen.getByLabelText(/^Ivana, Signed in with Google/)).toBeOnTheScreen();
+  });
+
+  // On Android the redirect reaches every Linking listener, React Navigation's included.
+  it('stays on sign-in when the redirect arrives as a link', async () => {
+    jest.mocked(Linking.addEventListener).mockClear();
+    await launchApp('sign-in');
+    const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+    await act(async () => listener({ url: 'peron://oauth?state=state&code=one-time-code' }));
+    await advanceTime();
+
+    expect(screen.getByLabelText('Continue with Google')).toBeOnTheScreen();
   });
 
   it('shows no error after a cancellation', async () => {

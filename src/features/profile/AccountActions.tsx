@@ -6,6 +6,8 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useDeleteAccountMutation } from '../../hooks/auth/useProfile';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useAppSelector } from '../../store';
+import { selectFavouriteEdits } from '../../store/favouriteEditsSlice';
 
 function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +33,9 @@ export function AccountActions(): ReactElement {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const signOut = useSignOut();
+  const hasQueuedEdits = useAppSelector(
+    (state) => selectFavouriteEdits(state, state.session.user?.id).length > 0,
+  );
   const [openDialog, setOpenDialog] = useState<'signOut' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
@@ -44,8 +49,8 @@ export function AccountActions(): ReactElement {
         <ListItem
           icon="log-out-outline"
           title={t('profile.signOut')}
-          // Sign-out discards the edits that were queued offline.
-          onPress={isOnline ? runSignOut : () => setOpenDialog('signOut')}
+          // Sign-out discards the queued edits, and offline the user cannot sign in again.
+          onPress={isOnline && !hasQueuedEdits ? runSignOut : () => setOpenDialog('signOut')}
         />
         <ListItem
           icon="trash-outline"

@@ -13,9 +13,9 @@ export const profile = {
   alertsNote: 'Alerts arrive while Peron is open.',
   languages: { hr: 'Hrvatski', en: 'English' },
   signOut: 'Sign out',
-  signOutTitle: 'Sign out while offline?',
+  signOutTitle: 'Sign out now?',
   signOutMessage:
-    'Changes to your saved trains and routes that were made offline will be lost. Everything else stays in your account.',
+    "Any changes to your saved trains and routes that haven't synced yet will be lost. Everything else stays in your account.",
   signOutConfirm: 'Sign out anyway',
   signedOut: "You're signed out",
   delete: 'Delete account',

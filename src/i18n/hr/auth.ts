@@ -1,6 +1,6 @@
 export const auth = {
   signInTitle: 'Prijava u Peron',
-  signInMessage: 'Spremajte vlakove i relacije, primajte upozorenja i javljajte stanje iz vlaka.',
+  signInMessage: 'Spremajte vlakove i rute, primajte upozorenja i javljajte stanje iz vlaka.',
   expiredTitle: 'Prijavite se ponovno',
   expiredMessage: 'Odjavljeni ste. Prijavite se i nastavite gdje ste stali.',
   signIn: 'Prijavi se',
@@ -34,7 +34,7 @@ export const auth = {
   codeHint: 'Vrijedi 10 minuta. Provjerite i neželjenu poštu.',
   resendCode: 'Pošalji novi kôd',
   resendCodeIn: 'Pošalji novi kôd za {{seconds}} s',
-  codeResent: 'Novi je kôd poslan',
+  codeResent: 'Poslali smo novi kôd',
   displayName: 'Ime za prikaz',
   displayNameHint: 'Svi ga vide uz vaše dojave',
   nameTitle: 'Odaberite ime',

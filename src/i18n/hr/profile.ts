@@ -13,15 +13,15 @@ export const profile = {
   alertsNote: 'Upozorenja stižu dok je Peron otvoren.',
   languages: { hr: 'Hrvatski', en: 'English' },
   signOut: 'Odjavi se',
-  signOutTitle: 'Odjaviti se dok niste povezani?',
+  signOutTitle: 'Želite li se sada odjaviti?',
   signOutMessage:
-    'Izgubit ćete promjene spremljenih vlakova i relacija napravljene dok niste bili povezani. Sve ostalo ostaje na vašem računu.',
+    'Izgubit ćete promjene spremljenih vlakova i ruta koje još nisu sinkronizirane. Sve ostalo ostaje na vašem računu.',
   signOutConfirm: 'Svejedno se odjavi',
   signedOut: 'Odjavljeni ste',
   delete: 'Izbriši račun',
   deleteTitle: 'Izbrisati račun?',
   deleteMessage:
-    'Vaš profil, spremljeni vlakovi, relacije i vožnje trajno se brišu. Dojave ostaju s potpisom „bivši putnik” i ne mogu se povezati s vama.',
+    'Vaš profil, spremljeni vlakovi, rute i vožnje trajno se brišu. Dojave ostaju s potpisom „bivši putnik” i ne mogu se povezati s vama.',
   deleteConfirm: 'Trajno izbriši',
   deleted: 'Vaš je račun izbrisan',
   disclaimer:
@@ -39,7 +39,7 @@ export const profile = {
       text: 'Ime za prikaz, jezik te adresa e-pošte i nečitljiv zapis lozinke ili identifikator koji izda Google ili Apple.',
     },
     favourites: {
-      title: 'Spremljeni vlakovi i relacije',
+      title: 'Spremljeni vlakovi i rute',
       text: 'Ono što ste spremili, postavke upozorenja i nedavna upozorenja.',
     },
     rides: {

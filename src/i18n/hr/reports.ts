@@ -22,7 +22,7 @@ export const reports = {
   flagged: 'Prijavljeno',
   flagTitle: 'Prijaviti ovu dojavu?',
   flagMessage:
-    'Prijavite dojavu ako je lažna, uvredljiva ili reklama. Pregledat će je moderator, a autor neće vidjeti tko ju je prijavio.',
+    'Prijavite dojavu ako je netočna, uvredljiva ili reklamna. Pregledat će je moderator, a autor neće vidjeti tko ju je prijavio.',
   flagConfirm: 'Prijavi dojavu',
   flagSent: 'Hvala. Dojavu će pregledati moderator.',
   post: 'Objavi dojavu',

@@ -14,7 +14,7 @@ export const rides = {
   openSettings: 'Otvori postavke',
   showTrain: 'Natrag na vlak',
   retryNear: 'Pokušajte ponovno blizu kolodvora {{station}}.',
-  suspendedUntil: 'Do {{date}} u {{time}} ne možete potvrđivati vožnje ni objavljivati dojave.',
+  suspendedUntil: 'Ne možete potvrđivati vožnje ni objavljivati dojave do {{date}} u {{time}}.',
   failedTitle: 'Potvrda vožnje nije uspjela',
   states: {
     locating: {
@@ -56,7 +56,7 @@ export const rides = {
     train_not_departed: 'Vlak još nije krenuo',
     train_finished: 'Vlak je stigao na odredište',
     train_cancelled: 'Vlak je otkazan',
-    train_not_found: 'Ne poznajemo ovaj vlak',
+    train_not_found: 'Nismo pronašli ovaj vlak',
     ride_expired: 'Prekasno je za potvrdu',
     user_suspended: 'Vaš je račun suspendiran',
   },
