@@ -13,8 +13,10 @@ from peron.timetable.importer import import_timetable
 
 
 async def test_search_matches_every_expected_case(
-    real_feed_directory, session_factory, client, clock
+    real_feed_directory, session_factory, client, clock, monkeypatch
 ):
+    # Each import is searched on its own date only, and writing the other 30 takes most of its time.
+    monkeypatch.setattr("peron.timetable.importer.FUTURE_DAY_COUNT", 1)
     download = Download((real_feed_directory / "hzpp-gtfs-2026-04-23.zip").read_bytes())
     cases = json.loads((real_feed_directory / "expected-direct-trips.json").read_text())
     get_date = itemgetter("date")

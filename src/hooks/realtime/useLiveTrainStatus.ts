@@ -8,6 +8,8 @@ import { useRealtimeEvents, useTrainSubscription } from './useRealtimeEvents';
 
 /** Outlasts the server's response cache and the phone's HTTP cache, 5 seconds each. */
 const REFETCH_DELAY_MS = 10_000;
+/** Every phone gets its `status` in the same instant, so the refetches need spreading out. */
+const REFETCH_JITTER_MS = 15_000;
 
 /** Applies `status` messages to the train at once. They carry no stops, so a refetch follows. */
 export function useLiveTrainStatus(tripId: string): void {
@@ -33,10 +35,11 @@ export function useLiveTrainStatus(tripId: string): void {
 
   useEffect(() => {
     if (!isRefetchDue) return;
+    const delayMs = REFETCH_DELAY_MS + Math.random() * REFETCH_JITTER_MS;
     const timer = setTimeout(() => {
       setIsRefetchDue(false);
       void queryClient.invalidateQueries({ queryKey: getTrainQueryKey(tripId) });
-    }, REFETCH_DELAY_MS);
+    }, delayMs);
     return () => clearTimeout(timer);
   }, [isRefetchDue, queryClient, tripId]);
 }
