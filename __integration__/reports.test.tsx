@@ -198,6 +198,20 @@ describe('live updates', () => {
 
     expect(screen.getByLabelText('Next stop · 17:55, Rijeka, 25 minutes late')).toBeOnTheScreen();
   });
+
+  it('refetches the train within 25 seconds of a status message', async () => {
+    await launchApp(TRAIN_PATH);
+    const { tripId, state, lat, lon, nextStationId, delayMin, liveUpdatedAt, positionAt } = TRAIN;
+    await sendServerMessage({
+      type: 'status',
+      tripStatus: { tripId, state, lat, lon, nextStationId, delayMin, liveUpdatedAt, positionAt },
+    });
+    device.backend.trains.runs = [delayTrain(TRAIN, 12)];
+
+    await advanceTime(25_000);
+
+    expect(screen.getByText('+12 min')).toBeOnTheScreen();
+  });
 });
 
 describe('flagging', () => {
