@@ -8,7 +8,7 @@ import { createQueryCache } from './services/queryCache';
 import { RealtimeClient } from './services/realtime/RealtimeClient';
 import { type AppStore, createStore } from './store';
 
-export interface Runtime {
+interface Runtime {
   services: Services;
   store: AppStore;
   persistor: Persistor;

@@ -22,7 +22,7 @@ function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-// The server decides what a valid address is; this pattern only catches obvious slips.
+// The server decides what a valid address is; this pattern only catches obvious typos.
 const email = v.pipe(
   v.string(),
   v.trim(),

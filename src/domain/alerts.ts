@@ -11,7 +11,7 @@ export const alertTargetSchema = v.union([
   v.object({ noticeId: v.string() }),
 ]);
 
-export type AlertTarget = v.InferOutput<typeof alertTargetSchema>;
+type AlertTarget = v.InferOutput<typeof alertTargetSchema>;
 
 export function getAlertTarget(alert: Alert): AlertTarget {
   return alert.kind === 'notice' ? { noticeId: alert.noticeId } : { tripId: alert.tripId };

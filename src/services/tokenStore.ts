@@ -2,7 +2,7 @@ import type { SecureStorage } from './device/secureStorage';
 
 const TOKEN_KEY = 'sessionToken';
 
-export interface TokenStore {
+interface TokenStore {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   removeToken(): Promise<void>;

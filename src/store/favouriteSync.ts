@@ -10,7 +10,7 @@ const TEMPORARY_ERROR_CODES: ErrorCode[] = ['unauthorized', 'too_many_requests',
 
 export type RefusalListener = (edit: QueuedEdit, error: unknown) => void;
 
-export interface FavouriteSync {
+interface FavouriteSync {
   /**
    * Sends the signed-in user's queued edits, one at a time and oldest first. It stops at a
    * temporary failure and keeps that edit. A refused edit is dropped and passed to `onRefused`.

@@ -16,7 +16,7 @@ import { playConfirmationHaptic } from '../../services/haptics';
 import { useAppDispatch } from '../../store';
 import { enqueueFavouriteEdit } from '../../store/favouriteEditsSlice';
 
-export interface FavouriteActions {
+interface FavouriteActions {
   /** A guest signs in first. */
   saveFavourite: (favourite: Favourite) => void;
   removeFavourite: (favourite: Favourite) => void;

@@ -15,7 +15,7 @@ interface Appearance {
   action: ConfirmationAction;
 }
 
-export interface ConfirmationView extends Appearance {
+interface ConfirmationView extends Appearance {
   title: string;
   message: string;
 }

@@ -60,7 +60,7 @@ export function useIncomingAlerts(showAlert: (alert: Alert) => Promise<void>): v
 
   async function deliverAlert(alert: Alert): Promise<void> {
     const state = store.getState();
-    // The session can end while the alert waits for its turn.
+    // The session can end while the alert is queued.
     if (state.session.user?.id !== userId) return;
     // After a failure the server lists the alert again, which repeats this request.
     api

@@ -13,7 +13,7 @@ import { useAppSelector } from '../../store';
 import { selectFavouriteEdits } from '../../store/favouriteEditsSlice';
 import { useCurrentUser } from '../auth/useCurrentUser';
 
-export interface Favourites {
+interface Favourites {
   favourites: Favourite[];
   routes: FavouriteRoute[];
   trains: FavouriteTrain[];

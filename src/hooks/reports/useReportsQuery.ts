@@ -22,7 +22,7 @@ export function useUpdateReports(tripId: string): (update: ReportsUpdate) => Pro
   const queryKey = useReportsQueryKey(tripId);
   return async (update) => {
     const { client } = queryCache;
-    // A response that is already under way may predate this change, and would undo it.
+    // An in-flight response may predate this change, and would undo it.
     const isFetching = client.isFetching({ queryKey }) > 0;
     await client.cancelQueries({ queryKey });
     const reports = client.setQueryData<Report[]>(queryKey, (listed) => listed && update(listed));

@@ -17,7 +17,7 @@ export type RideConfirmationState =
 
 const PERMISSION_OUTCOMES: (Outcome | undefined)[] = ['denied', 'blocked', 'approximate'];
 
-export interface RideConfirmation {
+interface RideConfirmation {
   state: RideConfirmationState;
   retry: () => void;
 }
