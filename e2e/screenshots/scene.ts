@@ -36,16 +36,37 @@ async function waitForLayout(page: Page): Promise<void> {
   }, LAYOUT_FRAME_COUNT);
 }
 
+/**
+ * Chromium drops a media query's change event when a script reads `matches` first, as every render
+ * of react-native-web can. These lists repeat the event on request.
+ */
+function installMediaEventRepeater(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const list = matchMedia(query);
+    window.addEventListener('repeatmediaevents', () =>
+      list.dispatchEvent(new MediaQueryListEvent('change', { matches: list.matches })),
+    );
+    return list;
+  };
+}
+
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => window.dispatchEvent(new Event('repeatmediaevents')));
+}
+
 async function captureVariants(page: Page, name: string, language: string): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await waitForLayout(page);
       await page.screenshot({
         path: `screenshots/${width}-${colorScheme}-${language}/${name}.png`,
+        animations: 'disabled',
       });
       if (width === AUDITED_WIDTH && language === 'en') await expectNoAccessibilityViolations(page);
     }
@@ -71,6 +92,7 @@ export const scene = base.extend<SceneFixtures>({
     );
   },
   capture: async ({ page }, provide, { project }) => {
+    await page.addInitScript(installMediaEventRepeater);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await provide((name) => captureVariants(page, name, project.name));
   },

@@ -1,6 +1,7 @@
 // `npm run screenshots -- timetable` runs one area and writes screenshots/<width>-<theme>-<language>/.
+import { addDaysToDate, getDate } from '../../src/domain/time';
 import { updateDeviceSettings } from '../support/device';
-import { failRequests, scene, stallRequests } from './scene';
+import { failRequests, overrideResponse, scene, stallRequests } from './scene';
 
 const RESULT_PATH = '/timetable/zagreb-glavni-kolodvor/karlovac';
 
@@ -75,4 +76,34 @@ scene('timetable result for an unpublished date', async ({ page, t, capture }) =
   await page.goto(RESULT_PATH);
   await page.getByText(t('timetable.notPublishedTitle')).waitFor();
   await capture('timetable-result-not-published');
+});
+
+scene('timetable result after the last train', async ({ page, t, capture }) => {
+  await page.goto(`${RESULT_PATH}?time=23:59`);
+  await page.getByText(t('timetable.noMoreTrains')).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+  await capture('timetable-result-next-day');
+});
+
+scene('timetable result with a later direct train', async ({ page, t, capture }) => {
+  await overrideResponse(page, '/timetable', {
+    trips: [],
+    nextDate: addDaysToDate(getDate(Date.now()), 2),
+  });
+  await page.goto(RESULT_PATH);
+  await page.getByText(t('timetable.noDirectTitle')).waitFor();
+  await capture('timetable-result-next-date');
+});
+
+scene('timetable result for a date out of range', async ({ page, t, capture }) => {
+  await page.goto(`${RESULT_PATH}?date=2020-01-01`);
+  await page.getByText(t('errors.date_out_of_range')).waitFor();
+  await capture('timetable-result-invalid-date');
+});
+
+scene('the error boundary', async ({ page, t, capture }) => {
+  await overrideResponse(page, '/timetable', { trips: [null] });
+  await page.goto(RESULT_PATH);
+  await page.getByText(t('common.crashTitle')).waitFor();
+  await capture('crash');
 });

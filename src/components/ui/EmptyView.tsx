@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  shortView: { paddingVertical: SPACING.md },
+  shortView: { paddingVertical: SPACING.lg },
   shortCircle: { width: 56, height: 56 },
   message: { maxWidth: 320 },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },

@@ -19,12 +19,19 @@ export function Identity({
   subtitle,
   trailing,
 }: IdentityProps): ReactElement {
+  // An address has no spaces, so it would wrap in the middle of a word.
+  const isEmail = subtitle.includes('@');
   return (
     <View style={styles.row}>
       <Avatar name={displayName} />
       <View style={layout.fill}>
         <Text variant="heading">{displayName ?? fallbackTitle}</Text>
-        <Text variant="label" color="secondaryText">
+        <Text
+          variant="label"
+          color="secondaryText"
+          numberOfLines={isEmail ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {subtitle}
         </Text>
       </View>

@@ -6,10 +6,17 @@ import { View } from 'react-native';
 import { DelayBadge } from '../../components/train/DelayBadge';
 import { ReportCount } from '../../components/train/ReportCount';
 import { TrainNumberBadge } from '../../components/train/TrainNumberBadge';
-import { Icon, LoadingPlaceholder, PlaceholderBar, Surface, Text } from '../../components/ui';
+import {
+  Icon,
+  layout,
+  LoadingPlaceholder,
+  PlaceholderBar,
+  Surface,
+  Text,
+} from '../../components/ui';
 import { formatCountdown } from '../../domain/dateLabels';
 import type { TripStatus } from '../../domain/trips';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
 import { formatSpokenTrip } from './formatSpokenTrip';
 import { TripTimes } from './TripTimes';
 
@@ -32,6 +39,7 @@ function TripCardView({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const { trip, phase, departureDelay } = status;
   const isCancelled = departureDelay === 'cancelled';
   const isNext = minutesToDeparture !== null;
@@ -47,6 +55,19 @@ function TripCardView({
   const noticeLabel = trip.noticeIds.length > 0 ? t('notices.worksOnLine') : null;
   const reportLabel =
     trip.reportCount > 0 ? t('trains.reportCount', { count: trip.reportCount }) : null;
+  const direction = (
+    <Text variant="label" color="secondaryText" style={!isCompact && layout.fill}>
+      {timingLabel !== null && (
+        <>
+          <Text variant="label" weight="semibold" color={isNext ? 'primaryText' : 'secondaryText'}>
+            {timingLabel}
+          </Text>
+          {' · '}
+        </>
+      )}
+      {t('delay.direction', { station: trip.destinationName })}
+    </Text>
+  );
 
   return (
     <Surface
@@ -64,28 +85,15 @@ function TripCardView({
       <TripTimes status={status} />
       <View style={styles.details}>
         <TrainNumberBadge number={trip.number} category={trip.category} />
-        <Text variant="label" color="secondaryText" style={styles.direction}>
-          {timingLabel !== null && (
-            <>
-              <Text
-                variant="label"
-                weight="semibold"
-                color={isNext ? 'primaryText' : 'secondaryText'}
-              >
-                {timingLabel}
-              </Text>
-              {' · '}
-            </>
-          )}
-          {t('delay.direction', { station: trip.destinationName })}
-        </Text>
+        {isCompact ? <View style={layout.fill} /> : direction}
         <ReportCount count={trip.reportCount} />
         {hasDelay && <DelayBadge delay={departureDelay} />}
       </View>
+      {isCompact && direction}
       {noticeLabel !== null && (
         <View style={styles.notice}>
           <Icon name="construct-outline" size={16} color="warning" />
-          <Text variant="label" color="warning" style={styles.direction}>
+          <Text variant="label" color="warning" style={layout.fill}>
             {noticeLabel}
           </Text>
         </View>
@@ -116,7 +124,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md, marginBottom: SPACING.sm },
   nextCard: { borderColor: colors.primaryText },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   placeholderRow: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

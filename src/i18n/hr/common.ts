@@ -22,7 +22,7 @@ export const common = {
   errorTitle: 'Učitavanje nije uspjelo',
   crashTitle: 'Nešto je pošlo po zlu',
   crashMessage: 'Peron je naišao na problem. Sve što ste spremili i dalje je tu.',
-  minutes: '{{minutes}} min',
+  minutes: '{{minutes}}\u00A0min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   countdown: 'za {{duration}}',
