@@ -60,6 +60,16 @@ describe('Ride Confirm', () => {
     expect(screen.getByLabelText('Seats free, Ana, just now')).toBeOnTheScreen();
   });
 
+  it('stops offering "Post report" once the server has ended the ride', async () => {
+    await startRide();
+
+    device.backend.rides.activeRidesByUserId.clear();
+    await advanceTime(30_000);
+
+    expect(screen.getByText('Your ride has ended')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Post report')).toBeNull();
+  });
+
   it('reads a new position for a retry', async () => {
     device.location.position = null;
     await startRide();

@@ -23,6 +23,7 @@ interface ConfirmationView extends Appearance {
 const STATE_APPEARANCES = {
   locating: { icon: 'navigate', tone: 'primary', action: 'wait' },
   confirmed: { icon: 'checkmark', tone: 'success', action: 'post' },
+  ended: { icon: 'flag-outline', tone: 'neutral', action: 'goBack' },
   denied: { icon: 'location-outline', tone: 'warning', action: 'allowLocation' },
   blocked: { icon: 'location-outline', tone: 'warning', action: 'openSettings' },
   approximate: { icon: 'locate-outline', tone: 'warning', action: 'openSettings' },

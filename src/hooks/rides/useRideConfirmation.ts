@@ -7,13 +7,14 @@ import { playConfirmationHaptic } from '../../services/haptics';
 import { useIsForeground } from '../app/useIsForeground';
 import { useIsOnline } from '../app/useIsOnline';
 import { useCurrentUser } from '../auth/useCurrentUser';
-import { useSetActiveRide } from './useActiveRide';
+import { useActiveRide, useSetActiveRide } from './useActiveRide';
 
 /** How an attempt ended, unless the request failed. */
 type Outcome = 'confirmed' | 'denied' | 'blocked' | 'approximate' | 'noPosition';
 
 export type RideConfirmationState =
-  { kind: Outcome | 'locating' | 'offline' | 'signedOut' } | { kind: 'failed'; error: Error };
+  | { kind: Outcome | 'locating' | 'ended' | 'offline' | 'signedOut' }
+  | { kind: 'failed'; error: Error };
 
 const PERMISSION_OUTCOMES: (Outcome | undefined)[] = ['denied', 'blocked', 'approximate'];
 
@@ -29,6 +30,7 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
   const isSignedIn = useCurrentUser() !== null;
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  const isRideActive = useActiveRide()?.tripId === tripId;
   const setActiveRide = useSetActiveRide();
   const isMounted = useRef(false);
 
@@ -83,7 +85,7 @@ export function useRideConfirmation(tripId: string): RideConfirmation {
   }, [isForeground]);
 
   function getState(): RideConfirmationState {
-    if (outcome === 'confirmed') return { kind: outcome };
+    if (outcome === 'confirmed' && isSignedIn) return { kind: isRideActive ? outcome : 'ended' };
     if (!isOnline) return { kind: 'offline' };
     if (!isSignedIn) return { kind: 'signedOut' };
     return error ? { kind: 'failed', error } : { kind: outcome ?? 'locating' };

@@ -25,6 +25,7 @@ export const rides = {
       title: "You're on this train",
       message: 'Until it reaches its last stop, you can tell other passengers how it is on board.',
     },
+    ended: { title: 'Your ride has ended', message: 'Reports can be posted only during a ride.' },
     denied: {
       title: 'Your location is needed',
       message: "Without it we can't confirm that you're on this train. Peron checks it only once.",

@@ -25,6 +25,10 @@ export const rides = {
       title: 'U ovom ste vlaku',
       message: 'Do kraja vožnje možete drugim putnicima javljati kako je u vlaku.',
     },
+    ended: {
+      title: 'Vaša je vožnja završila',
+      message: 'Dojave možete objavljivati samo tijekom vožnje.',
+    },
     denied: {
       title: 'Potrebna je vaša lokacija',
       message: 'Bez nje ne možemo potvrditi da ste u ovom vlaku. Peron je provjerava samo jednom.',
