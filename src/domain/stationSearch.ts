@@ -19,32 +19,42 @@ function splitWords(text: string): string[] {
   return removeDiacritics(text).split(WORD_SEPARATOR).filter(Boolean);
 }
 
-/** Returns the words of a name, with "đ" also as "dj", and its initials ("gk") after the first word. */
-function getNameWords(name: string): string[] {
+interface NameIndex {
+  /** The name's words, and the initials ("gk") of those after the first. */
+  words: string[];
+  /** The whole name, with "đ" as "d" and as "dj". */
+  spellings: string[];
+}
+
+function buildNameIndex(name: string): NameIndex {
   const words = splitWords(name);
+  const digraphWords = splitWords(name.replace(/đ/gi, 'dj'));
   const initials = words
     .slice(1)
     .map((word) => word.charAt(0))
     .join('');
-  return [...new Set([...words, ...splitWords(name.replace(/đ/gi, 'dj')), initials])];
+  return {
+    words: [...new Set([...words, ...digraphWords, initials])],
+    spellings: [words.join(' '), digraphWords.join(' ')],
+  };
 }
 
-const nameWordsCache = new Map<string, string[]>();
+const indexesByName = new Map<string, NameIndex>();
 
-function getCachedNameWords(name: string): string[] {
-  const words = nameWordsCache.get(name) ?? getNameWords(name);
-  nameWordsCache.set(name, words);
-  return words;
+/** `normalize` is a native call on Hermes, too slow to repeat for each station on each keystroke. */
+function getNameIndex(name: string): NameIndex {
+  const index = indexesByName.get(name) ?? buildNameIndex(name);
+  indexesByName.set(name, index);
+  return index;
 }
 
 /** Returns 0 for the best kind of match, a higher number for a weaker one, and null for none. */
 function getMatchRank(name: string, terms: string[]): number | null {
-  const words = getCachedNameWords(name);
+  const { words, spellings } = getNameIndex(name);
   const isEveryTermPrefix = terms.every((term) => words.some((word) => word.startsWith(term)));
   if (!isEveryTermPrefix) {
     return terms.every((term) => words.some((word) => word.includes(term))) ? 3 : null;
   }
-  const spellings = [name, name.replace(/đ/gi, 'dj')].map((text) => splitWords(text).join(' '));
   const phrase = terms.join(' ');
   if (spellings.includes(phrase)) return 0;
   return spellings.some((spelling) => spelling.startsWith(phrase)) ? 1 : 2;

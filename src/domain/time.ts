@@ -4,19 +4,19 @@
  * date-fns-tz needs only the numeric Intl fields that Hermes implements, so no polyfill is bundled.
  */
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-export const TIME_ZONE = 'Europe/Zagreb';
+const TIME_ZONE = 'Europe/Zagreb';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 const TIME_FORMAT = 'HH:mm';
+const SUMMER_OFFSET_MS = 2 * HOUR_MS;
 
 /** Epoch milliseconds, or ISO 8601 with an offset. */
 export type Instant = number | string;
@@ -25,16 +25,41 @@ export function toTimestamp(instant: Instant): number {
   return typeof instant === 'number' ? instant : Date.parse(instant);
 }
 
+const offsetsByHour = new Map<number, number>();
+
+/** Intl is a native call on Hermes, so it runs once for each hour: DST changes on the hour. */
+function getOffsetMs(timestamp: number): number {
+  const hourIndex = Math.floor(timestamp / HOUR_MS);
+  let offsetMs = offsetsByHour.get(hourIndex);
+  if (offsetMs === undefined) {
+    // Zagreb's offset is a whole number of hours, which the token "x" formats as "+01".
+    offsetMs = Number(formatInTimeZone(timestamp, TIME_ZONE, 'x')) * HOUR_MS;
+    offsetsByHour.set(hourIndex, offsetMs);
+  }
+  return offsetMs;
+}
+
+/**
+ * Returns yyyy-MM-ddTHH:mm in Zagreb. `formatInTimeZone` would pass through the device's zone, and
+ * be one hour off for a time that the device's own DST change skips.
+ */
+function formatWallClock(instant: Instant): string {
+  const timestamp = toTimestamp(instant);
+  return new Date(timestamp + getOffsetMs(timestamp)).toISOString().slice(0, 16);
+}
+
 export function getDate(instant: Instant): string {
-  return formatInTimeZone(toTimestamp(instant), TIME_ZONE, DATE_FORMAT);
+  return formatWallClock(instant).slice(0, DATE_FORMAT.length);
 }
 
 export function formatTime(instant: Instant): string {
-  return formatInTimeZone(toTimestamp(instant), TIME_ZONE, TIME_FORMAT);
+  return formatWallClock(instant).slice(-TIME_FORMAT.length);
 }
 
+/** A time that DST skips moves one hour later, and a repeated one means its first occurrence. */
 export function combineDateAndTime(date: string, time: string): number {
-  return fromZonedTime(`${date}T${time}:00`, TIME_ZONE).getTime();
+  const wallClock = Date.parse(`${date}T${time}:00Z`);
+  return wallClock - getOffsetMs(wallClock - SUMMER_OFFSET_MS);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
