@@ -136,6 +136,17 @@ describe('Trains', () => {
     expect(screen.getByText(/^Live data unavailable/)).toBeOnTheScreen();
   });
 
+  it("does not list yesterday's cached trains as running", async () => {
+    setRuns(TRAIN);
+    await launchApp('trains');
+    await device.setOnline(false);
+    jest.setSystemTime(new Date('2026-10-28T08:00:00+01:00'));
+
+    await restartApp('trains');
+
+    expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
+  });
+
   it('opens Train Detail', async () => {
     setRuns(TRAIN);
     await launchApp('trains');
@@ -230,6 +241,17 @@ describe('Train Detail', () => {
 
     expect(screen.getByText("You're offline. Last updated 16:07.")).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Karlovac, arrival 16:30/)).toBeOnTheScreen();
+  });
+
+  it('moves on to the next stop while offline', async () => {
+    setRuns(TRAIN);
+    await launchApp(TRAIN_PATH);
+    await device.setOnline(false);
+    jest.setSystemTime(new Date('2026-10-27T17:00:00+01:00'));
+
+    await restartApp(TRAIN_PATH);
+
+    expect(screen.getByLabelText('Next stop · 17:30, Rijeka, no live data')).toBeOnTheScreen();
   });
 
   it('explains an unknown tripId', async () => {

@@ -36,8 +36,8 @@ export function MapScreen(): ReactElement {
   const [zoom, setZoom] = useState(initialCamera.zoom);
   const [selectedTripId, setSelectedTripId] = useState<string | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const query = useRunningTrainsQuery();
-  const content = useMapContent(query.data?.trains ?? [], selectedTripId);
+  const query = useRunningTrainsQuery(now);
+  const content = useMapContent(query.data ?? [], selectedTripId);
   const clearSelection = useCallback(() => setSelectedTripId(null), []);
 
   function showUser(center: Coordinates): void {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner, Page } from '../components/ui';
+import { advanceTrain } from '../domain/cachedTrains';
 import { createFavouriteTrain } from '../domain/favourites';
 import { getViewState } from '../domain/viewState';
 import { TrainNotices } from '../features/notices/TrainNotices';
@@ -14,6 +15,7 @@ import { StopList } from '../features/trains/StopList';
 import { TrainFallback } from '../features/trains/TrainFallback';
 import { TrainHeader } from '../features/trains/TrainHeader';
 import { useConnectionStatus } from '../hooks/app/useConnectionStatus';
+import { useNow } from '../hooks/app/useNow';
 import { useRefresh } from '../hooks/app/useRefresh';
 import { useLiveTrainStatus } from '../hooks/realtime/useLiveTrainStatus';
 import { useReportsQuery } from '../hooks/reports/useReportsQuery';
@@ -25,6 +27,7 @@ export function TrainDetailScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParams, 'TrainDetail'>): ReactElement {
+  const now = useNow();
   const query = useTrainQuery(route.params);
   const reportsQuery = useReportsQuery(route.params.tripId);
   useLiveTrainStatus(route.params.tripId);
@@ -40,7 +43,7 @@ export function TrainDetailScreen({
       <TrainFallback state={state} onBack={navigation.goBack} onRetry={refreshProps.refresh} />
     );
   }
-  const train = state.data;
+  const train = advanceTrain(state.data, query.dataUpdatedAt, now);
   const tab = route.params.tab === 'reports' ? 'reports' : 'stops';
 
   return (

@@ -6,17 +6,18 @@ import { ConnectionBanner, Page, PageHeader, SearchField, Text } from '../compon
 import { TrainList } from '../features/trains/TrainList';
 import { useConnectionStatus } from '../hooks/app/useConnectionStatus';
 import { useFreshnessLabel } from '../hooks/app/useFreshnessLabel';
+import { useNow } from '../hooks/app/useNow';
 import { useRunningTrainsQuery } from '../hooks/trains/useTrainsQuery';
 import { SPACING } from '../theme';
 
 export function TrainsScreen(): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useRunningTrainsQuery();
-  const connection = useConnectionStatus(query, query.data?.liveDataAvailable);
+  const query = useRunningTrainsQuery(useNow());
+  const connection = useConnectionStatus(query, query.isLiveDataAvailable);
   const freshnessLabel = useFreshnessLabel(query.dataUpdatedAt);
   const subtitle = query.data
-    ? `${t('trains.runningCount', { count: query.data.trains.length })} · ${freshnessLabel}`
+    ? `${t('trains.runningCount', { count: query.data.length })} · ${freshnessLabel}`
     : t('trains.subtitle');
 
   return (

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { projectPosition } from '../../../src/domain/mapProjection';
+import { useNow } from '../../../src/hooks/app/useNow';
 import { useStationsQuery } from '../../../src/hooks/stations/useStationsQuery';
 import { useRunningTrainsQuery } from '../../../src/hooks/trains/useTrainsQuery';
 import { PATH_ZOOM } from './countryPaths';
@@ -18,7 +19,7 @@ function isDirectSection(routes: string[][], fromId: string, toId: string): bool
 /** Returns an SVG path in place of Google's rail lines: the sections that running trains use. */
 export function useRailPath(): string {
   const stations = useStationsQuery().data;
-  const trains = useRunningTrainsQuery().data?.trains;
+  const trains = useRunningTrainsQuery(useNow()).data;
   return useMemo(() => {
     const points = new Map(
       stations?.map((station) => [station.id, projectPosition(station, PATH_ZOOM)]),

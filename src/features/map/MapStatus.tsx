@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -8,7 +7,7 @@ import { ConnectionBanner, Surface, Text, TextButton } from '../../components/ui
 import { getViewState } from '../../domain/viewState';
 import { useConnectionStatus } from '../../hooks/app/useConnectionStatus';
 import { useRefresh } from '../../hooks/app/useRefresh';
-import type { TrainsResponse } from '../../hooks/trains/useTrainsQuery';
+import type { RunningTrainsQuery } from '../../hooks/trains/useTrainsQuery';
 import { MAP_CONTROL_SHADOW, SIZES, SPACING, useTheme } from '../../theme';
 
 function StatusCard({
@@ -29,11 +28,11 @@ function StatusCard({
 }
 
 /** Says why the map has no trains, or why the ones that it has may be out of date. */
-export function MapStatus({ query }: { query: UseQueryResult<TrainsResponse> }): ReactElement {
+export function MapStatus({ query }: { query: RunningTrainsQuery }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const connection = useConnectionStatus(query, query.data?.liveDataAvailable);
+  const connection = useConnectionStatus(query, query.isLiveDataAvailable);
   const { refresh } = useRefresh(query.refetch);
   const state = getViewState(query);
 
@@ -51,7 +50,7 @@ export function MapStatus({ query }: { query: UseQueryResult<TrainsResponse> }):
       </StatusCard>
     );
   }
-  if (state.data.trains.length === 0 && connection.state !== 'offline') {
+  if (state.data.length === 0 && connection.state !== 'offline') {
     return (
       <StatusCard message={t('trains.noTrainsTitle')}>
         <TextButton

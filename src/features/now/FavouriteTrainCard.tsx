@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TrainDirection } from '../../components/train/TrainDirection';
 import { TrainProgress } from '../../components/train/TrainProgress';
 import { LoadingPlaceholder, Surface, Text } from '../../components/ui';
+import { finishEndedTrain } from '../../domain/cachedTrains';
 import type { Delay } from '../../domain/delay';
 import {
   formatSpokenTrain,
@@ -52,7 +53,10 @@ export function FavouriteTrainCard({
   const { t } = useTranslation();
   const state = getViewState(query);
   const run = query.data?.trains[0];
-  if (run) return <RunCard run={run} delay={getTrainDelay(run, now)} />;
+  if (run) {
+    const currentRun = finishEndedTrain(run, query.dataUpdatedAt, now);
+    return <RunCard run={currentRun} delay={getTrainDelay(run, now)} />;
+  }
   if (state.kind === 'loading') return <LoadingPlaceholder cardCount={1} />;
 
   const note = getFailureNote(state, t) ?? {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListItem, SectionHeader } from '../../components/ui';
+import { advanceTrain } from '../../domain/cachedTrains';
 import type { Ride } from '../../domain/rides';
 import { getTrainDelay } from '../../domain/trains';
 import { useActiveRide } from '../../hooks/rides/useActiveRide';
@@ -14,7 +15,8 @@ function ActiveRideCard({ ride, now }: { ride: Ride; now: number }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tripId } = ride;
-  const { data: train } = useTrainQuery({ tripId });
+  const { data, dataUpdatedAt } = useTrainQuery({ tripId });
+  const train = data && advanceTrain(data, dataUpdatedAt, now);
   if (train) return <RunCard run={train} delay={getTrainDelay(train, now)} />;
   return (
     <ListGroup>

@@ -27,13 +27,13 @@ export interface TrainSearch {
 export function useTrainSearch(searchText: string, now: number): TrainSearch {
   const number = parseTrainNumber(searchText);
   const isTyping = useDebouncedValue(number, NUMBER_LOOKUP_DELAY_MS) !== number;
-  const runningQuery = useRunningTrainsQuery();
+  const runningQuery = useRunningTrainsQuery(now);
   const runsQuery = useTrainRunsQuery(isTyping ? null : number, getDate(now));
   const stationsQuery = useStationsQuery();
   const isStationSearch = number === null && searchText.trim() !== '';
 
   const trains = useMemo(() => {
-    const runningTrains = runningQuery.data?.trains ?? [];
+    const runningTrains = runningQuery.data ?? [];
     if (number !== null) {
       return findTrainsByNumber(runningTrains, runsQuery.data?.trains ?? [], number);
     }

@@ -1,5 +1,8 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import { removeEndedTrains } from '../../domain/cachedTrains';
+import type { Train } from '../../domain/trains';
+import type { QuerySnapshot } from '../../domain/viewState';
 import type { Schema } from '../../lib/apiTypes';
 import { type ApiClient, getResponseData } from '../../services/api/client';
 import { useServices } from '../../services/context';
@@ -7,14 +10,28 @@ import { useLiveQueryOptions } from '../app/useLiveQueryOptions';
 
 export type TrainsResponse = Schema<'TrainsResponse'>;
 
-export function useRunningTrainsQuery(): UseQueryResult<TrainsResponse> {
+export interface RunningTrainsQuery extends QuerySnapshot<Train[]> {
+  isLiveDataAvailable: boolean | undefined;
+  refetch: () => Promise<unknown>;
+}
+
+/** A cached list loses its trains as they end, so yesterday's are never shown as running. */
+export function useRunningTrainsQuery(now: number): RunningTrainsQuery {
   const { api } = useServices();
-  return useQuery({
+  const { data, dataUpdatedAt, error, failureReason, refetch } = useQuery({
     ...useLiveQueryOptions(),
     queryKey: ['trains', 'running'],
     queryFn: () => getResponseData(api.GET('/trains')),
     meta: { isPersisted: true },
   });
+  return {
+    data: data && removeEndedTrains(data.trains, dataUpdatedAt, now),
+    dataUpdatedAt,
+    error,
+    failureReason,
+    isLiveDataAvailable: data?.liveDataAvailable,
+    refetch,
+  };
 }
 
 /**
