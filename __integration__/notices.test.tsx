@@ -201,6 +201,25 @@ describe('affected trains', () => {
     expect(screen.getByText('Sisak.')).toBeOnTheScreen();
   });
 
+  it("does not poll the notices once a train's are loaded", async () => {
+    await openTrain(['Ogulin']);
+
+    await advanceTime(60_000);
+
+    expect(device.backend.api.getRequests('get', '/notices')).toHaveLength(1);
+  });
+
+  it('loads a notice that starts to affect the open train', async () => {
+    await openTrain(['Ogulin']);
+    device.backend.notices.notices = [buildNotice('Ogulin'), buildNotice('Split')];
+    device.backend.trains.runs[0].noticeIds = ['Ogulin', 'Split'];
+
+    await advanceTime(30_000);
+    await advanceTime(30_000);
+
+    expect(screen.getByLabelText('Works on this line, Ogulin, Split')).toBeOnTheScreen();
+  });
+
   it('shows no notice on an unaffected train', async () => {
     await openTrain([]);
 

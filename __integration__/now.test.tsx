@@ -126,6 +126,16 @@ describe('saved routes', () => {
     expect(screen.getByText("You're offline. Last updated 16:07.")).toBeOnTheScreen();
   });
 
+  it('names the stations of a result that is first opened offline', async () => {
+    addSavedRoute({ '2026-10-27': [buildTripToday('702', '16:30')] });
+    await launchSignedIn();
+    await device.setOnline(false);
+
+    await restartApp('timetable/karlovac/rijeka');
+
+    expect(screen.getByText('Karlovac →')).toBeOnTheScreen();
+  });
+
   it('says when live data is unavailable', async () => {
     addSavedRoute({ '2026-10-27': [buildTripToday('702', '16:30')] });
     device.backend.timetable.liveDataAvailable = false;
@@ -162,6 +172,17 @@ describe('saved trains', () => {
     await launchSignedIn();
 
     expect(screen.getByText('Train not running today')).toBeOnTheScreen();
+  });
+
+  it('shows a cached run as finished hours after its arrival', async () => {
+    device.backend.trains.runs = [buildTrain('702', '2026-10-27T15:30:00+01:00')];
+    await launchSignedIn();
+    await device.setOnline(false);
+    jest.setSystemTime(new Date('2026-10-27T22:00:00+01:00'));
+
+    await restartApp();
+
+    expect(screen.getByText('Journey finished')).toBeOnTheScreen();
   });
 
   it("does not show yesterday's cached run as today's", async () => {

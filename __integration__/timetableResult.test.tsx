@@ -72,6 +72,16 @@ describe('live data', () => {
     expect(getRequestCount(TODAY)).toBe(1);
   });
 
+  it('pauses polling behind another screen', async () => {
+    setTrips(TODAY, [train702]);
+    await launchApp(RESULT_PATH);
+    await press(/^Train 702/);
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getRequestCount(TODAY)).toBe(1);
+  });
+
   it('refreshes on return to the foreground', async () => {
     await launchApp(RESULT_PATH);
     await setAppState('background');
@@ -133,6 +143,17 @@ describe('list', () => {
     expect(screen.getByText('in 3 min')).toBeOnTheScreen();
   });
 
+  it('moves the countdown on return from another screen', async () => {
+    setTrips(TODAY, [train702]);
+    await launchApp(RESULT_PATH);
+    await press(/^Train 702/);
+    await advanceTime(2 * MINUTE_MS);
+
+    await press('Back');
+
+    expect(screen.getByText('in 3 min')).toBeOnTheScreen();
+  });
+
   it('continues into the next day under a date heading', async () => {
     setTrips(TODAY, [train702]);
     setTrips(TOMORROW, [buildTrip('2214', '2026-10-28T00:46:00+01:00')]);
@@ -141,6 +162,23 @@ describe('list', () => {
 
     expect(screen.getByText('Tomorrow, 28 Oct')).toBeOnTheScreen();
     expect(screen.getByText('00:46')).toBeOnTheScreen();
+  });
+
+  it('keeps the 00:46 train of an evening search listed after midnight', async () => {
+    jest.setSystemTime(new Date('2026-10-27T23:59:30+01:00'));
+    setTrips(TODAY, [train702]);
+    setTrips(TOMORROW, [buildTrip('2214', '2026-10-28T00:46:00+01:00')]);
+    await launchApp(`${RESULT_PATH}?time=23:30`);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByLabelText(/^Train 2214 .*in 46 min$/)).toBeOnTheScreen();
+  });
+
+  it('requests no next day below "No direct trains"', async () => {
+    await launchApp(RESULT_PATH);
+
+    expect(getRequestCount(TOMORROW)).toBe(0);
   });
 
   it('marks an arrival after midnight with "+1"', async () => {
@@ -169,6 +207,12 @@ describe('list', () => {
     expect(lastRequest.params).toMatchObject({ from: 'karlovac', to: 'zagreb-glavni-kolodvor' });
   });
 
+  it('says that journeys with a change are not searched', async () => {
+    await launchApp(RESULT_PATH);
+
+    expect(screen.getByText(/Journeys with a change are not searched/)).toBeOnTheScreen();
+  });
+
   it('offers the next date with a direct train', async () => {
     device.backend.timetable.nextDate = '2026-10-30';
     setTrips('2026-10-30', [buildTrip('523', '2026-10-30T13:49:00+01:00')]);
@@ -182,7 +226,7 @@ describe('list', () => {
 });
 
 describe('errors', () => {
-  it.each(['2026-10-26', '2026-11-27', 'tomorrow'])(
+  it.each(['2026-10-26', '2026-11-27', 'tomorrow', '20261028', `${TODAY}&date=${TOMORROW}`])(
     'rejects a link with date=%s without a request',
     async (date) => {
       await launchApp(`${RESULT_PATH}?date=${date}`);
@@ -264,6 +308,17 @@ describe('offline', () => {
     await restartApp(`${RESULT_PATH}?date=2026-11-10`);
 
     expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
+  });
+
+  it('checks the connection again on return to the foreground', async () => {
+    await device.setOnline(false);
+    await launchApp(RESULT_PATH);
+    await setAppState('background');
+    const refresh = jest.spyOn(device.adapters.networkMonitor, 'refresh');
+
+    await setAppState('active');
+
+    expect(refresh).toHaveBeenCalled();
   });
 
   it('loads an uncached search when the connection returns', async () => {

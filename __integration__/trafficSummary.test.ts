@@ -1,4 +1,4 @@
-import { buildNotice } from '../dev/fakeApi/noticeRoutes';
+import { buildNotice, buildPeriod } from '../dev/fakeApi/noticeRoutes';
 import { getTrafficSummary } from '../src/domain/trafficSummary';
 
 const NOW = Date.parse('2026-10-27T16:07:00+01:00');
@@ -42,4 +42,11 @@ it.each([
     status,
     detail: { kind: 'stale', checkedAt: STALE_CHECK_TIME },
   });
+});
+
+it('returns an unknown status when the notice behind a stale status has ended', () => {
+  const notices = [buildNotice('buses', { periods: [buildPeriod('2026-10-24', '2026-10-25')] })];
+  const checkedAt = '2026-10-25T12:00:00+01:00';
+
+  expect(summarise({ trafficStatus: 'disrupted', checkedAt, notices }).status).toBe('unknown');
 });

@@ -8,15 +8,17 @@ export interface RouteDay {
   date: string;
 }
 
-export type SearchErrorCode = 'same_station' | 'date_out_of_range';
+type ValidationCode = 'same_station' | 'date_out_of_range';
 
 export function getSearchableDates(today: string): string[] {
   return Array.from({ length: MAX_DAYS_AHEAD + 1 }, (_, index) => addDaysToDate(today, index));
 }
 
 /** Applies the server's rules on the device, and returns the server's code for a breach. */
-export function validateSearch(search: RouteDay, today: string): SearchErrorCode | null {
+export function validateSearch(search: RouteDay, today: string): ValidationCode | null {
   if (search.fromStationId === search.toStationId) return 'same_station';
+  // A link can carry any value as the date, including ISO 8601 forms that the server refuses.
+  if (!/^\d{4}-\d{2}-\d{2}$/.test(search.date)) return 'date_out_of_range';
   const daysAhead = getDayDifference(today, search.date);
   return daysAhead >= 0 && daysAhead <= MAX_DAYS_AHEAD ? null : 'date_out_of_range';
 }

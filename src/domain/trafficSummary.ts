@@ -1,5 +1,5 @@
 import type { Schema } from '../lib/apiTypes';
-import { isNoticeCheckStale } from './notices';
+import { getNoticePhase, isNoticeCheckStale } from './notices';
 
 export type TrafficDetail =
   | { kind: 'unread' | 'noDisruptions' | 'routesUnaffected' }
@@ -44,7 +44,11 @@ export function getTrafficSummary(
   const { trafficStatus, checkedAt } = response;
   if (checkedAt === null) return { status: 'unknown', detail: { kind: 'unread' } };
   if (isNoticeCheckStale(checkedAt, now)) {
-    const status = trafficStatus === 'normal' ? 'unknown' : trafficStatus;
+    // The notice that set a cached status may have ended since.
+    const isInForce = response.notices.some(
+      (notice) => notice.severity === trafficStatus && getNoticePhase(notice, now) === 'active',
+    );
+    const status = isInForce ? trafficStatus : 'unknown';
     return { status, detail: { kind: 'stale', checkedAt } };
   }
   return { status: trafficStatus, detail: getCurrentDetail(response, routes) };

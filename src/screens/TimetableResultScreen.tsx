@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -28,6 +28,16 @@ export function TimetableResultScreen({
   const errorCode = validateSearch(search, today);
   const fromStation = useStation(fromStationId);
   const toStation = useStation(toStationId);
+
+  // A result that follows today drops its time at midnight: 23:30 would hide the whole new day.
+  const previousTodayRef = useRef(today);
+  const isFollowingToday = route.params.date === undefined;
+  useEffect(() => {
+    if (isFollowingToday && today !== previousTodayRef.current) {
+      navigation.setParams({ time: undefined });
+    }
+    previousTodayRef.current = today;
+  }, [navigation, isFollowingToday, today]);
 
   function selectDate(selectedDate: string): void {
     // Without a date, the result follows today past midnight.

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Dialog, Icon, ListGroup, Text, Touchable } from '../../components/ui';
 import { formatNoticeHeading } from '../../domain/noticeLabels';
 import { useNow } from '../../hooks/app/useNow';
-import { useNoticesQuery } from '../../hooks/notices/useNoticesQuery';
+import { useNoticesByIds } from '../../hooks/notices/useNoticesQuery';
 import { createThemedStyles, RADIUS, SIZES } from '../../theme';
 import { NoticeRow } from './NoticeRow';
 
@@ -21,7 +21,7 @@ export function TrainNotices({ noticeIds }: { noticeIds: string[] }): ReactEleme
   const isFocused = useIsFocused();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const notices = useNoticesQuery().data?.notices.filter(({ id }) => noticeIds.includes(id)) ?? [];
+  const notices = useNoticesByIds(noticeIds);
   const title = t('notices.worksOnLine');
   const headings = notices.map(formatNoticeHeading);
 

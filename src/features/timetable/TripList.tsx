@@ -53,8 +53,10 @@ export function TripList({
   const isToday = search.date === today;
   const nextDaySearch = { ...search, date: addDaysToDate(search.date, 1) };
   const query = useTimetableQuery(search, today);
-  const nextDayQuery = useTimetableQuery(nextDaySearch, today);
-  const hasNextDay = validateSearch(nextDaySearch, today) === null;
+  const trips = query.data?.trips ?? [];
+  const hasTrips = trips.length > 0;
+  const hasNextDay = hasTrips && validateSearch(nextDaySearch, today) === null;
+  const nextDayQuery = useTimetableQuery(nextDaySearch, today, hasNextDay);
   const { isRefreshing, refresh } = useRefresh(() =>
     Promise.all([query.refetch(), hasNextDay && nextDayQuery.refetch()]),
   );
@@ -64,8 +66,6 @@ export function TripList({
   );
   const [earlierTripCount, setEarlierTripCount] = useState(0);
 
-  const trips = query.data?.trips ?? [];
-  const hasTrips = trips.length > 0;
   const { rows, hasEarlierTrips } = getResultRows({
     day: { date: search.date, trips },
     nextDay: hasNextDay
@@ -157,7 +157,7 @@ export function TripList({
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={
-        hasTrips && hasNextDay ? (
+        hasNextDay ? (
           <NextDayFooter state={getViewState(nextDayQuery)} onSelectDate={onSelectDate} />
         ) : null
       }

@@ -16,11 +16,13 @@ export function useQueryLifecycle(): void {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // iOS reports no network change in the background, and a paused query sends no request.
+      if (state === 'active' && !onlineManager.isOnline()) adapters.networkMonitor.refresh();
+    });
     return () => subscription.remove();
-  }, []);
+  }, [adapters]);
 
   useEffect(() => {
     // The cleanup reads every stored query, so it waits until the first screen has rendered.

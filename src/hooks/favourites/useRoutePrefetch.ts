@@ -7,6 +7,7 @@ import type { ApiClient } from '../../services/api/client';
 import { useServices } from '../../services/context';
 import { useIsOnline } from '../app/useIsOnline';
 import { useNow } from '../app/useNow';
+import { useStationsQuery } from '../stations/useStationsQuery';
 import { getTimetableQueryOptions } from '../timetable/useTimetableQuery';
 import { useFavourites } from './useFavourites';
 
@@ -43,6 +44,8 @@ async function prefetchRoute(
 export function useRoutePrefetch(): void {
   const { api, queryCache } = useServices();
   const { routes } = useFavourites();
+  // A route's result takes its station names from this list.
+  useStationsQuery(routes.length > 0);
   const isOnline = useIsOnline();
   const hourIndex = Math.floor(useNow() / HOUR_MS);
 

@@ -41,7 +41,11 @@ export function useTimetableQueryOptions(
   });
 }
 
-export function useTimetableQuery(search: RouteDay, today: string): UseQueryResult<Timetable> {
-  const getOptions = useTimetableQueryOptions(today);
-  return useQuery(getOptions(search));
+export function useTimetableQuery(
+  search: RouteDay,
+  today: string,
+  isEnabled = true,
+): UseQueryResult<Timetable> {
+  const options = useTimetableQueryOptions(today)(search);
+  return useQuery({ ...options, enabled: isEnabled && options.enabled });
 }
