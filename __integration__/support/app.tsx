@@ -5,7 +5,7 @@ import { App } from '../../src/App';
 import { FakeDevice } from './FakeDevice';
 
 /** The fake clock's time at the start of every test: a Tuesday. */
-export const START_TIME = '2026-10-27T16:07:00+01:00';
+const START_TIME = '2026-10-27T16:07:00+01:00';
 
 /** The current test's device. Arrange `device.backend` before `launchApp`. */
 export let device: FakeDevice;

@@ -26,7 +26,7 @@ export function projectPosition({ lat, lon }: Coordinates, zoom: number): Point 
   return { x: (lon / 360 + 0.5) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
 }
 
-export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
+function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
   return {

@@ -38,11 +38,19 @@ export function formatTrainState(train: Train, delay: Delay, t: TFunction): stri
   });
 }
 
+/** Returns "Train 745 to Vukovar", which starts a screen reader's sentence. */
+export function formatSpokenDirection(
+  { category, number, destinationName }: Pick<Train, 'category' | 'number' | 'destinationName'>,
+  t: TFunction,
+): string {
+  return t(category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
+    number,
+    destination: destinationName,
+  });
+}
+
 /** Returns what a screen reader speaks for a train: "Train 745 to Vukovar, 25 minutes late". */
 export function formatSpokenTrain(train: Train, delay: Delay, t: TFunction): string {
-  const name = t(train.category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
-    number: train.number,
-    destination: train.destinationName,
-  });
+  const name = formatSpokenDirection(train, t);
   return hasDelayBadge(train, delay) ? `${name}, ${formatSpokenDelay(delay, t)}` : name;
 }

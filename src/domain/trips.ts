@@ -15,7 +15,7 @@ export interface TripStatus {
   arrivalDelay: Delay;
 }
 
-export function getTripStatus(trip: Trip, now: number): TripStatus {
+function getTripStatus(trip: Trip, now: number): TripStatus {
   const departure = getStopEventStatus(
     { ...trip, scheduledAt: trip.schedDep, expectedAt: trip.expDep },
     now,

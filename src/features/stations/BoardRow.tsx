@@ -10,6 +10,7 @@ import { LoadingPlaceholder, PlaceholderBar, Text, Touchable } from '../../compo
 import type { BoardDirection, BoardEntry } from '../../domain/board';
 import { formatSpokenDelay } from '../../domain/delay';
 import { formatTime } from '../../domain/time';
+import { formatSpokenDirection } from '../../domain/trains';
 import { SPACING, useIsCompactLayout } from '../../theme';
 
 const TIME_COLUMN_WIDTH = 54;
@@ -20,20 +21,15 @@ interface BoardRowProps extends BoardEntry {
 }
 
 function formatSpokenEvent({ row, direction, displayedAt }: BoardRowProps, t: TFunction): string {
-  const { number, originName: origin, destinationName: destination } = row;
-  const vehicle = row.category === 'bus' ? 'Bus' : 'Train';
   const time = formatTime(displayedAt);
-  const parts =
-    direction === 'departures'
-      ? [
-          t(`timetable.spoken${vehicle}`, { number, destination }),
-          t('timetable.spokenDeparture', { time }),
-        ]
-      : [
-          t(`stations.spokenArriving${vehicle}`, { number, origin }),
-          t('timetable.spokenArrival', { time }),
-        ];
-  return parts.join(', ');
+  if (direction === 'departures') {
+    return `${formatSpokenDirection(row, t)}, ${t('timetable.spokenDeparture', { time })}`;
+  }
+  const name = t(
+    row.category === 'bus' ? 'stations.spokenArrivingBus' : 'stations.spokenArrivingTrain',
+    { number: row.number, origin: row.originName },
+  );
+  return `${name}, ${t('timetable.spokenArrival', { time })}`;
 }
 
 function BoardRowView(props: BoardRowProps): ReactElement {
@@ -43,7 +39,7 @@ function BoardRowView(props: BoardRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const isDeparture = direction === 'departures';
   const details = [
-    row.track && t('stations.track', { track: row.track }),
+    row.track && t('trains.track', { track: row.track }),
     phase === 'possiblyDeparted' &&
       t(isDeparture ? 'delay.possiblyDeparted' : 'stations.possiblyArrived'),
   ].filter(Boolean);

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatSpokenDelay } from '../../domain/delay';
 import { formatTime } from '../../domain/time';
+import { formatSpokenDirection } from '../../domain/trains';
 import { getArrivalDayOffset, type TripStatus } from '../../domain/trips';
 
 /** Returns the sentence that a screen reader speaks for a trip. Empty `details` are left out. */
@@ -11,13 +12,9 @@ export function formatSpokenTrip(
   details: (string | null)[],
   t: TFunction,
 ): string {
-  const { category, number, destinationName } = status.trip;
   const arrivalKey = getArrivalDayOffset(status) > 0 ? 'spokenNextDayArrival' : 'spokenArrival';
   const parts = [
-    t(category === 'bus' ? 'timetable.spokenBus' : 'timetable.spokenTrain', {
-      number,
-      destination: destinationName,
-    }),
+    formatSpokenDirection(status.trip, t),
     t('timetable.spokenDeparture', { time: formatTime(status.departureAt) }),
     hasDelay && formatSpokenDelay(status.departureDelay, t),
     t(`timetable.${arrivalKey}`, { time: formatTime(status.arrivalAt) }),

@@ -15,7 +15,6 @@ export const stations = {
   removeStar: 'Remove star',
   starAdded: 'Starred. It now comes first in station lists.',
   starRemoved: 'Star removed',
-  track: 'Track {{track}}',
   possiblyArrived: 'May have arrived',
   spokenArrivingTrain: 'Train {{number}} from {{origin}}',
   spokenArrivingBus: 'Bus {{number}} from {{origin}}',

@@ -23,7 +23,7 @@ export const now = {
     unread: 'Službene obavijesti još nisu dostupne',
     offline: 'Za obavijesti je potrebna internetska veza',
     error: 'Učitavanje obavijesti nije uspjelo',
-    stale: 'Zadnja provjera obavijesti: {{time}}',
+    stale: 'Posljednja provjera obavijesti: {{time}}',
     noDisruptions: 'Nema poremećaja na mreži',
     routesUnaffected: 'Ne utječe na vaše spremljene rute',
     worksOnRoutes_one: 'Radovi utječu na {{count}} spremljenu rutu',

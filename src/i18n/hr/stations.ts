@@ -15,13 +15,13 @@ export const stations = {
   removeStar: 'Ukloni zvjezdicu',
   starAdded: 'Označeno. Kolodvor je sada na vrhu popisa.',
   starRemoved: 'Zvjezdica je uklonjena',
-  track: 'Kolosijek {{track}}',
   possiblyArrived: 'Možda je stigao',
   spokenArrivingTrain: 'Vlak {{number}}, polazište {{origin}}',
   spokenArrivingBus: 'Autobus {{number}}, polazište {{origin}}',
   boardEnd: 'Prikazani su vlakovi do {{time}}',
   emptyBoardTitle: { departures: 'Nema odlazaka', arrivals: 'Nema dolazaka' },
-  emptyBoardMessage: 'U sljedeća 24 sata nema nijednog. Za kasnije dane pogledajte vozni red.',
+  emptyBoardMessage:
+    'U sljedeća 24 sata nema nijednog vlaka. Za kasnije dane pogledajte vozni red.',
   searchTimetable: 'Pretraži vozni red',
   outdatedBoardMessage:
     'Na mobitelu nisu spremljeni kasniji vlakovi. Učitat će se čim se ponovno povežete.',
