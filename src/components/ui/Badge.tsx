@@ -20,7 +20,12 @@ export function Badge({ label, tone, icon, hasDot, isLarge }: BadgeProps): React
     <View style={[styles.badge, isLarge && styles.large, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
-      <Text variant={isLarge ? 'body' : 'badge'} weight="semibold" color={foreground}>
+      <Text
+        variant={isLarge ? 'body' : 'badge'}
+        weight="semibold"
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -29,6 +34,7 @@ export function Badge({ label, tone, icon, hasDot, isLarge }: BadgeProps): React
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
@@ -36,6 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
   large: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
 });

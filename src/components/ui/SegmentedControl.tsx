@@ -24,7 +24,7 @@ export function SegmentedControl<Value>({
   const { fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const { fontSize } = TYPOGRAPHY.label;
+  const { fontSize, lineHeight } = TYPOGRAPHY.label;
 
   // The library also calls this when `value` changes.
   function selectOption(index: number): void {
@@ -45,7 +45,7 @@ export function SegmentedControl<Value>({
       onPress={selectOption}
       hasPadding
       valuePadding={SPACING.xs}
-      height={SIZES.touchTarget * Math.max(1, fontScale)}
+      height={SIZES.touchTarget + lineHeight * Math.max(0, fontScale - 1)}
       animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
       borderRadius={RADIUS.control}
       borderWidth={0}

@@ -10,7 +10,8 @@ import {
   useTheme,
 } from '../../theme';
 
-const MAX_DISPLAY_FONT_SCALE = 1.3;
+/** Large styles grow less than body text, as the platforms' own do, so that headers leave room. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.6 };
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -33,8 +34,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      // Display text is large already, and at 200% it would fill a fixed header.
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

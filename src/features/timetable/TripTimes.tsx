@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ExpectedTime } from '../../components/train/ExpectedTime';
 import { Text } from '../../components/ui';
@@ -7,42 +7,52 @@ import { formatDuration } from '../../domain/dateLabels';
 import { getArrivalDayOffset, getDurationMinutes, type TripStatus } from '../../domain/trips';
 import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
 
+/** With larger text, the duration no longer fits between the times. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 /** The departure and the arrival, joined by a line that carries the duration. */
 export function TripTimes({ status }: { status: TripStatus }): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const { trip, phase } = status;
   const dayOffset = getArrivalDayOffset(status);
+  const isLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const duration = (
+    <Text variant="caption" color="secondaryText" isCentered style={styles.duration}>
+      {formatDuration(getDurationMinutes(status))}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <ExpectedTime
-        scheduledAt={trip.schedDep}
-        displayedAt={status.departureAt}
-        delay={status.departureDelay}
-        scheduledPosition={isCompact ? 'below' : 'after'}
-        isMuted={phase === 'departed'}
-      />
-      <View style={styles.connector}>
-        <View style={styles.line} />
-        <Text variant="caption" color="secondaryText" isCentered style={styles.duration}>
-          {formatDuration(getDurationMinutes(status))}
-        </Text>
-        <View style={styles.line} />
-      </View>
-      <View style={styles.arrival}>
+    <View>
+      <View style={styles.row}>
         <ExpectedTime
-          scheduledAt={trip.schedArr}
-          displayedAt={status.arrivalAt}
-          delay={status.arrivalDelay}
-          scheduledPosition={isCompact ? 'below' : 'before'}
+          scheduledAt={trip.schedDep}
+          displayedAt={status.departureAt}
+          delay={status.departureDelay}
+          scheduledPosition={isCompact ? 'below' : 'after'}
           isMuted={phase === 'departed'}
         />
-        {dayOffset > 0 && (
-          <Text variant="caption" weight="semibold" color="secondaryText">
-            +{dayOffset}
-          </Text>
-        )}
+        <View style={styles.connector}>
+          <View style={styles.line} />
+          {!isLargeText && duration}
+          {!isLargeText && <View style={styles.line} />}
+        </View>
+        <View style={styles.arrival}>
+          <ExpectedTime
+            scheduledAt={trip.schedArr}
+            displayedAt={status.arrivalAt}
+            delay={status.arrivalDelay}
+            scheduledPosition={isCompact ? 'below' : 'before'}
+            isMuted={phase === 'departed'}
+          />
+          {dayOffset > 0 && (
+            <Text variant="caption" weight="semibold" color="secondaryText">
+              +{dayOffset}
+            </Text>
+          )}
+        </View>
       </View>
+      {isLargeText && duration}
     </View>
   );
 }
