@@ -154,6 +154,34 @@ describe('list', () => {
     expect(screen.getByText('in 3 min')).toBeOnTheScreen();
   });
 
+  it('keeps a cancelled train listed, with its badge', async () => {
+    setTrips(TODAY, [{ ...delayTrip(train702, 3), cancelled: true }]);
+
+    await launchApp(RESULT_PATH);
+
+    expect(
+      screen.getByLabelText(/^Train 702 to Rijeka, departs 16:12, Cancelled/),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks an overdue train without live data as possibly departed', async () => {
+    setTrips(TODAY, [buildTrip('702', '2026-10-27T16:00:00+01:00')]);
+
+    await launchApp(RESULT_PATH);
+
+    expect(screen.getByText('May have left')).toBeOnTheScreen();
+  });
+
+  it('gives the elapsed duration on the night when DST ends', async () => {
+    jest.setSystemTime(new Date('2026-10-25T01:00:00+02:00'));
+    const schedArr = '2026-10-25T03:30:00+01:00';
+    setTrips('2026-10-25', [buildTrip('1821', '2026-10-25T01:30:00+02:00', { schedArr })]);
+
+    await launchApp(RESULT_PATH);
+
+    expect(screen.getByLabelText(/^Train 1821/)).toHaveTextContent(/^01:303 h03:30/);
+  });
+
   it('continues into the next day under a date heading', async () => {
     setTrips(TODAY, [train702]);
     setTrips(TOMORROW, [buildTrip('2214', '2026-10-28T00:46:00+01:00')]);
@@ -235,6 +263,29 @@ describe('errors', () => {
       expect(device.backend.api.getRequests('get', '/timetable')).toEqual([]);
     },
   );
+
+  it('rejects a link with identical stations', async () => {
+    await launchApp('timetable/karlovac/karlovac');
+
+    expect(screen.getByText('Choose two different stations')).toBeOnTheScreen();
+  });
+
+  it('offers to change an unknown station', async () => {
+    device.backend.api.refuse('get', '/timetable', new Refusal(404, 'station_not_found'));
+
+    await launchApp('timetable/atlantis/karlovac');
+
+    expect(screen.getByText('Check your search')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Change stations')).toBeOnTheScreen();
+  });
+
+  it.each(['25:00', '9pm', '18:00&time=19:00'])('ignores time=%s in a link', async (time) => {
+    setTrips(TODAY, [train702]);
+
+    await launchApp(`${RESULT_PATH}?time=${time}`);
+
+    expect(screen.getByText('702')).toBeOnTheScreen();
+  });
 
   it('does not report an unpublished date as "No direct trains"', async () => {
     device.backend.api.refuse('get', '/timetable', new Refusal(404, 'timetable_not_published'));
