@@ -12,6 +12,7 @@ div:has(> input[role='switch']) > div:first-child {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 26px !important;
   height: 26px !important;
+  margin-top: 2px;
   margin-left: 2px !important;
   background-color: #fff !important;
 }
