@@ -21,9 +21,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 /** Expo CLI sets NODE_ENV to production whenever it bundles for a release. */
 function validateReleaseEnvironment(): void {
-  const { NODE_ENV, EXPO_PUBLIC_API_URL: apiUrl = '' } = process.env;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const isHttpsUrl = URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:';
-  if (NODE_ENV === 'production' && !isHttpsUrl) {
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
     throw new Error(
       `A release build requires an https:// URL in EXPO_PUBLIC_API_URL, got "${apiUrl}"`,
     );

@@ -36,6 +36,17 @@ scene('a confirmed ride', async ({ page, t, capture }) => {
   await capture('ride-on-now');
 });
 
+scene('ride confirm after the ride has ended', async ({ page, t, capture }) => {
+  await page.clock.install();
+  await openTrain(page, 0);
+  await getButton(page, t('rides.start')).click();
+  await page.getByText(t('rides.states.confirmed.message')).waitFor();
+  await page.route('**/me/ride', (route) => route.fulfill({ json: { ride: null } }));
+  await page.clock.fastForward('00:31');
+  await page.getByText(t('rides.states.ended.title')).waitFor();
+  await capture('ride-confirm-ended');
+});
+
 scene('ride confirm, too far and then offline', async ({ page, t, capture }) => {
   await openTrain(page, 50);
   await getButton(page, t('rides.start')).click();
