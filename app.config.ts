@@ -21,9 +21,10 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 /** Expo CLI sets NODE_ENV to production whenever it bundles for a release. */
 function validateReleaseEnvironment(): void {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  // eslint-disable-next-line expo/no-env-var-destructuring -- Node runs this file; Metro never inlines it.
+  const { NODE_ENV, EXPO_PUBLIC_API_URL: apiUrl = '' } = process.env;
   const isHttpsUrl = URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:';
-  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+  if (NODE_ENV === 'production' && !isHttpsUrl) {
     throw new Error(
       `A release build requires an https:// URL in EXPO_PUBLIC_API_URL, got "${apiUrl}"`,
     );
