@@ -1,5 +1,6 @@
 """The API application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -33,6 +34,8 @@ from peron.stations.router import router as stations_router
 from peron.timetable.router import router as timetable_router
 from peron.trains.router import router as trains_router
 from peron.users.router import router as users_router
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 ROUTERS = [
     health.router,
@@ -112,6 +115,18 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     return app
 
 
+def configure_garbage_collector() -> None:
+    """Call once the app is built. By default, a full collection stalls every request for 150 ms.
+
+    Freezing excludes the modules and the app from collections. The higher threshold lets a
+    request's objects die before they reach the oldest generation, whose growth starts one.
+    """
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings(ApiSettings), SystemClock())
+    app = create_app(load_settings(ApiSettings), SystemClock())
+    configure_garbage_collector()
+    return app
