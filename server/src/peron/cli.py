@@ -93,6 +93,8 @@ def serve_api(
         log_config=None,
         access_log=False,
         ws_max_size=MAX_BUFFERED_MESSAGE_BYTES,
+        # Messages are small, and each socket would compress its own copy.
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 

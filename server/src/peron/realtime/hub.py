@@ -127,3 +127,5 @@ class EventHub:
             self.listening.set()
             async for notification in connection.notifies():
                 self.dispatch_event(Event.from_payload(notification.payload))
+                # A live poll sends an event for every train at once; let requests run in between.
+                await asyncio.sleep(0)
