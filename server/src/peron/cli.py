@@ -17,7 +17,7 @@ from peron.settings import ApiSettings, DatabaseSettings, WorkerSettings, load_s
 from peron.timetable.commands import import_timetable_source
 from peron.users.commands import set_user_role
 from peron.users.models import Role
-from peron.worker import run_worker
+from peron.worker import lower_process_priority, run_worker
 
 # uvicorn buffers a whole message before /ws can refuse it; its own limit is 16 MB.
 MAX_BUFFERED_MESSAGE_BYTES = 64 * 1024
@@ -105,4 +105,5 @@ def start_worker() -> None:
     settings = load_settings(WorkerSettings)
     require_current_schema(settings.database_url)
     configure_logging()
+    lower_process_priority()
     asyncio.run(run_worker(settings, SystemClock()))

@@ -1,6 +1,7 @@
 """The worker: runs the scheduled jobs while it holds the active-worker advisory lock."""
 
 import asyncio
+import os
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
@@ -24,6 +25,7 @@ from peron.timetable.jobs import extend_date_window, refresh_timetable_with_retr
 from peron.trains.jobs import poll_live_feed
 
 LOCK_CHECK_INTERVAL_SECONDS = 2.0
+NICE_INCREMENT = 10
 
 logger = structlog.get_logger()
 
@@ -79,6 +81,11 @@ async def run_jobs_under_lock(
             scheduler.shutdown(wait=False)
             # Closing the connection releases the lock; returning it to the pool would not.
             await connection.invalidate()
+
+
+def lower_process_priority() -> None:
+    """Let the API's requests go before a poll or an import on a shared core."""
+    os.nice(NICE_INCREMENT)
 
 
 async def run_worker(settings: WorkerSettings, clock: Clock) -> None:

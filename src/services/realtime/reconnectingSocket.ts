@@ -4,7 +4,9 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 /** Spreads the reconnects of the clients that one server restart dropped together. */
 const MAX_JITTER_RATIO = 0.25;
-const IDLE_TIMEOUT_MS = 25_000;
+const MAX_IDLE_TIMEOUT_MS = 25_000;
+/** Spreads the pings of the clients whose last message came from the same live poll. */
+const IDLE_JITTER_MS = 10_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 
 function getReconnectDelayMs(failureCount: number): number {
@@ -54,6 +56,10 @@ export function openReconnectingSocket(options: ReconnectingSocketOptions): Sock
     send(options.pingMessage);
   }
 
+  function schedulePing(): void {
+    setDeadline(sendPing, MAX_IDLE_TIMEOUT_MS - Math.random() * IDLE_JITTER_MS);
+  }
+
   function scheduleReconnect(): void {
     close();
     setDeadline(connect, getReconnectDelayMs(failureCount));
@@ -66,13 +72,13 @@ export function openReconnectingSocket(options: ReconnectingSocketOptions): Sock
     socket = options.openSocket(options.url, {
       onOpen() {
         isOpen = true;
-        setDeadline(sendPing, IDLE_TIMEOUT_MS);
+        schedulePing();
         options.onOpen();
       },
       onMessage(data) {
         // Not on open: a server that accepts and then drops every socket still gets the backoff.
         failureCount = 0;
-        setDeadline(sendPing, IDLE_TIMEOUT_MS);
+        schedulePing();
         options.onMessage(data);
       },
       onClose: scheduleReconnect,

@@ -85,6 +85,7 @@ class StopTime(Base):
     __table_args__ = (
         Index(None, "station_id", "sched_dep"),
         Index(None, "station_id", "sched_arr"),
+        Index(None, "trip_id", "station_id"),
     )
 
     # No foreign keys: their checks would add a third to the time of an import. Stations are never

@@ -69,6 +69,15 @@ it('reconnects when a ping gets no response', () => {
   expect(connections).toHaveLength(2);
 });
 
+it('pings up to 10 seconds earlier, at random', () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  connections[0].onOpen();
+
+  jest.advanceTimersByTime(15_000);
+
+  expect(connections[0].send).toHaveBeenCalledWith('ping');
+});
+
 it('stays connected when a ping gets a response', () => {
   connections[0].onOpen();
   jest.advanceTimersByTime(25_000);

@@ -132,9 +132,11 @@ def upgrade() -> None:
         ["station_id", "sched_dep"],
         unique=False,
     )
+    op.create_index(op.f("ix_stop_time_trip_id_station_id"), "stop_time", ["trip_id", "station_id"])
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_stop_time_trip_id_station_id"), table_name="stop_time")
     op.drop_index(op.f("ix_stop_time_station_id_sched_dep"), table_name="stop_time")
     op.drop_index(op.f("ix_stop_time_station_id_sched_arr"), table_name="stop_time")
     op.drop_table("stop_time")
