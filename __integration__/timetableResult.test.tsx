@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { Refusal } from '../dev/fakeApi/FakeApi';
 import { buildTrip, delayTrip } from '../dev/fakeApi/timetableRoutes';
@@ -179,7 +179,10 @@ describe('list', () => {
 
     await launchApp(RESULT_PATH);
 
-    expect(screen.getByLabelText(/^Train 1821/)).toHaveTextContent(/^01:303 h03:30/);
+    const card = within(screen.getByLabelText(/^Train 1821/));
+    expect(card.getByText('01:30')).toBeOnTheScreen();
+    expect(card.getByText('03:30')).toBeOnTheScreen();
+    expect(card.getByText('3 h')).toBeOnTheScreen();
   });
 
   it('continues into the next day under a date heading', async () => {
