@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { updateDeviceSettings } from '../support/device';
 import { API_URL } from '../support/environment';
 import { findRunningTrain } from '../support/trains';
-import { failRequests, scene, stallRequests } from './scene';
+import { failRequests, overrideResponse, scene, stallRequests } from './scene';
 
 async function openTrain(page: Page, tripId: string, query = '') {
   await page.goto(`/train/${tripId}${query}`);
@@ -77,10 +77,14 @@ scene('train detail of a late train', async ({ page, capture }) => {
   await capture('train-detail-offline');
 });
 
-scene('train detail with a skipped stop', async ({ page, capture }) => {
-  const train = await findRunningTrain(({ number }) => Number(number) % 9 === 7);
-  await openTrain(page, train.tripId);
-  await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
+scene('train detail with a skipped stop', async ({ page, api, capture }) => {
+  const { tripId } = await findRunningTrain(({ progress }) => progress < 0.3);
+  const { data } = await api.GET('/trains/{tripId}', { params: { path: { tripId } } });
+  // The simulator skips a stop near the end, which would be below the visible rows.
+  const skippedIndex = data.stops.findIndex(({ passed }) => !passed) + 1;
+  const stops = data.stops.map((stop, index) => ({ ...stop, cancelled: index === skippedIndex }));
+  await overrideResponse(page, `/trains/${tripId}`, { stops });
+  await openTrain(page, tripId);
   await capture('train-detail-skipped-stop');
 });
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type Control, type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -42,7 +42,7 @@ export function useAccountForm<Values extends Partial<AccountFormValues>>({
   const isOnline = useIsOnline();
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { ...EMPTY_VALUES, ...defaultValues },
-    resolver: valibotResolver(schema) as unknown as Resolver<AccountFormValues>,
+    resolver: standardSchemaResolver(schema) as unknown as Resolver<AccountFormValues>,
   });
   const { errors, isSubmitting } = formState;
 

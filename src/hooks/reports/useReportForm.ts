@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -21,7 +21,7 @@ export function useReportForm(tripId: string): UseFormReturn<ReportForm> {
   const userId = useCurrentUser()?.id;
   const draft = useReportDraft();
   const form = useForm<ReportForm>({
-    resolver: valibotResolver(reportFormSchema),
+    resolver: standardSchemaResolver(reportFormSchema),
     mode: 'onChange',
     defaultValues: draft?.tripId === tripId ? { type: draft.type, text: draft.text } : { text: '' },
   });

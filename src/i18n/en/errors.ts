@@ -11,7 +11,7 @@ export const errors = {
   unauthorized: "You've been signed out. Sign in and try again.",
   invalid_credentials: 'Wrong email or password',
   too_many_requests: 'Too many attempts. Please try again later.',
-  email_invalid: 'Enter an email address, like ana@example.com',
+  email_invalid: 'Enter an email address, like name@example.org',
   email_already_registered:
     'This email already has an account. Save the password above to sign in with it from now on.',
   account_not_found: 'This email has no account yet. Choose a display name to create one.',

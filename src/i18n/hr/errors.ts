@@ -5,7 +5,7 @@ export const errors = {
   unauthorized: 'Odjavljeni ste. Prijavite se i pokušajte ponovno.',
   invalid_credentials: 'Pogrešna e-pošta ili lozinka',
   too_many_requests: 'Previše pokušaja. Pokušajte ponovno kasnije.',
-  email_invalid: 'Upišite adresu e-pošte, npr. ana@example.com',
+  email_invalid: 'Upišite adresu e-pošte, npr. ime@primjer.hr',
   email_already_registered:
     'Za ovu adresu već postoji račun. Spremite gornju lozinku i ubuduće se prijavljujte njome.',
   account_not_found: 'Za ovu adresu još nema računa. Odaberite ime za prikaz i otvorite ga.',
