@@ -9,10 +9,12 @@ import { EmptyView } from './EmptyView';
 interface ErrorViewProps {
   state: Extract<ViewState<never>, { kind: 'offline' | 'error' }>;
   onRetry: () => void;
+  /** Replaces the default explanation of the offline state. */
+  offlineMessage?: string;
 }
 
 /** Stands in for a data view that has nothing to show because its request failed. */
-export function ErrorView({ state, onRetry }: ErrorViewProps): ReactElement {
+export function ErrorView({ state, onRetry, offlineMessage }: ErrorViewProps): ReactElement {
   const { t } = useTranslation();
   const retryButton = <Button label={t('common.retry')} onPress={onRetry} />;
   if (state.kind === 'offline') {
@@ -21,7 +23,7 @@ export function ErrorView({ state, onRetry }: ErrorViewProps): ReactElement {
         tone="warning"
         icon="cloud-offline-outline"
         title={t('common.offlineTitle')}
-        message={t('common.offlineMessage')}
+        message={offlineMessage ?? t('common.offlineMessage')}
       >
         {retryButton}
       </EmptyView>

@@ -43,17 +43,6 @@ export function EmptyBoard({
       </EmptyView>
     );
   }
-  if (state.kind === 'offline' && isOutdated) {
-    return (
-      <EmptyView
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={t('common.offlineTitle')}
-        message={t('stations.outdatedBoardMessage')}
-      >
-        <Button label={t('common.retry')} onPress={onRetry} />
-      </EmptyView>
-    );
-  }
-  return <ErrorView state={state} onRetry={onRetry} />;
+  const offlineMessage = isOutdated ? t('stations.outdatedBoardMessage') : undefined;
+  return <ErrorView state={state} onRetry={onRetry} offlineMessage={offlineMessage} />;
 }
