@@ -50,7 +50,6 @@ module.exports = defineConfig([
         ...[
           'date-fns',
           'date-fns/locale',
-          'date-fns-tz',
           '@expo/vector-icons',
           '@expo-google-fonts/inter',
         ].map((name) => ({

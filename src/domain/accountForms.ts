@@ -1,5 +1,5 @@
 /** The rules of the account forms. Each message is a key of the `errors` translations. */
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import type { ErrorCode } from '../lib/apiError';
 
@@ -23,44 +23,37 @@ function countCodePoints(text: string): number {
 }
 
 // The server decides what a valid address is; this pattern only catches obvious typos.
-const email = v.pipe(
-  v.string(),
-  v.trim(),
-  v.toLowerCase(),
-  v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'email_invalid'),
+const email = d.string
+  .transform((text) => text.trim().toLowerCase())
+  .refine((text) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text), 'email_invalid');
+
+const password = d.string.refine(
+  (text) => countCodePoints(text) <= MAX_PASSWORD_LENGTH,
+  'password_too_long',
 );
 
-const password = v.pipe(
-  v.string(),
-  v.check((text) => countCodePoints(text) <= MAX_PASSWORD_LENGTH, 'password_too_long'),
+const newPassword = password.refine(
+  (text) => countCodePoints(text) >= MIN_PASSWORD_LENGTH,
+  'password_too_short',
 );
 
-const newPassword = v.pipe(
-  password,
-  v.check((text) => countCodePoints(text) >= MIN_PASSWORD_LENGTH, 'password_too_short'),
-);
+const code = d.string
+  .transform((text) => text.replace(/\s/g, ''))
+  .refine((text) => /^\d{6}$/.test(text), 'code_incomplete');
 
-const code = v.pipe(
-  v.string(),
-  v.transform((text) => text.replace(/\s/g, '')),
-  v.regex(/^\d{6}$/, 'code_incomplete'),
-);
+const displayName = d.string
+  .transform((text) => text.normalize('NFC').trim().replace(/\s+/g, ' '))
+  .refine((text) => countCodePoints(text) >= MIN_DISPLAY_NAME_LENGTH, 'display_name_too_short')
+  .refine((text) => countCodePoints(text) <= MAX_DISPLAY_NAME_LENGTH, 'display_name_too_long');
 
-const displayName = v.pipe(
-  v.string(),
-  v.transform((text) => text.normalize('NFC').trim().replace(/\s+/g, ' ')),
-  v.check((text) => countCodePoints(text) >= MIN_DISPLAY_NAME_LENGTH, 'display_name_too_short'),
-  v.check((text) => countCodePoints(text) <= MAX_DISPLAY_NAME_LENGTH, 'display_name_too_long'),
-);
-
-export const signInSchema = v.object({
+export const signInSchema = {
   email,
-  password: v.pipe(password, v.nonEmpty('password_missing')),
-});
-export const codeRequestSchema = v.object({ email });
-export const signUpSchema = v.object({ code, displayName, password: newPassword });
-export const passwordResetSchema = v.object({ code, password: newPassword });
-export const displayNameSchema = v.object({ displayName });
+  password: password.refine((text) => text !== '', 'password_missing'),
+};
+export const codeRequestSchema = { email };
+export const signUpSchema = { code, displayName, password: newPassword };
+export const passwordResetSchema = { code, password: newPassword };
+export const displayNameSchema = { displayName };
 
 /** The field at which a server refusal is shown. Any other refusal concerns the whole form. */
 export const FIELD_NAMES_BY_ERROR_CODE: Partial<Record<ErrorCode, AccountFieldName>> = {

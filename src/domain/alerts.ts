@@ -1,17 +1,17 @@
 import type { TFunction } from 'i18next';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import type { Schema } from '../lib/apiTypes';
 
 export type Alert = Schema<'AlertMessage'>['alert'];
 
 /** What a tap on an alert opens. It travels in the notification, so it is validated on return. */
-export const alertTargetSchema = v.union([
-  v.object({ tripId: v.string() }),
-  v.object({ noticeId: v.string() }),
-]);
+export const alertTargetSchema = d.either(
+  d.object({ tripId: d.string }),
+  d.object({ noticeId: d.string }),
+);
 
-type AlertTarget = v.InferOutput<typeof alertTargetSchema>;
+type AlertTarget = d.DecoderType<typeof alertTargetSchema>;
 
 export function getAlertTarget(alert: Alert): AlertTarget {
   return alert.kind === 'notice' ? { noticeId: alert.noticeId } : { tripId: alert.tripId };

@@ -1,33 +1,36 @@
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 export const MAX_FAVOURITES_PER_KIND = 50;
 
-const favouriteRouteSchema = v.object({
-  kind: v.literal('route'),
-  fromStationId: v.string(),
-  fromStationName: v.string(),
-  toStationId: v.string(),
-  toStationName: v.string(),
-  alertsOn: v.boolean(),
+const favouriteRouteSchema = d.object({
+  kind: d.constant('route'),
+  fromStationId: d.string,
+  fromStationName: d.string,
+  toStationId: d.string,
+  toStationName: d.string,
+  alertsOn: d.boolean,
 });
 
-const favouriteTrainSchema = v.object({
-  kind: v.literal('train'),
-  trainNumber: v.string(),
-  destinationName: v.nullable(v.string()),
-  alertsOn: v.boolean(),
+const favouriteTrainSchema = d.object({
+  kind: d.constant('train'),
+  trainNumber: d.string,
+  destinationName: d.nullable(d.string),
+  alertsOn: d.boolean,
 });
 
-export const favouriteEditSchema = v.object({
-  /** `add` leaves an existing favourite unchanged, and `update` overwrites it. */
-  type: v.picklist(['add', 'update', 'remove']),
-  favourite: v.variant('kind', [favouriteRouteSchema, favouriteTrainSchema]),
-});
+export const favouriteSchema = d.either(favouriteRouteSchema, favouriteTrainSchema);
 
-export type FavouriteRoute = v.InferOutput<typeof favouriteRouteSchema>;
-export type FavouriteTrain = v.InferOutput<typeof favouriteTrainSchema>;
+/** `add` leaves an existing favourite unchanged, and `update` overwrites it. */
+export const FAVOURITE_EDIT_TYPES = ['add', 'update', 'remove'] as const;
+
+export type FavouriteRoute = d.DecoderType<typeof favouriteRouteSchema>;
+export type FavouriteTrain = d.DecoderType<typeof favouriteTrainSchema>;
 export type Favourite = FavouriteRoute | FavouriteTrain;
-export type FavouriteEdit = v.InferOutput<typeof favouriteEditSchema>;
+
+export interface FavouriteEdit {
+  type: (typeof FAVOURITE_EDIT_TYPES)[number];
+  favourite: Favourite;
+}
 
 export function getFavouriteKey(favourite: Favourite): string {
   return favourite.kind === 'route'

@@ -1,7 +1,8 @@
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { i18n } from '../i18n';
 import type { Schema } from '../lib/apiTypes';
+import type { FormValues } from '../lib/formResolver';
 import { formatDateTime, formatDuration } from './dateLabels';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from './time';
 
@@ -26,15 +27,15 @@ export function getReportLength(text: string): number {
   return [...text.trim().replaceAll('\r\n', '\n')].length;
 }
 
-export const reportFormSchema = v.object({
-  type: v.picklist(REPORT_TYPES),
-  text: v.pipe(
-    v.string(),
-    v.check((text) => getReportLength(text) <= MAX_REPORT_LENGTH),
+export const reportFormSchema = {
+  type: d.oneOf(REPORT_TYPES),
+  text: d.string.refine(
+    (text) => getReportLength(text) <= MAX_REPORT_LENGTH,
+    'report_text_too_long',
   ),
-});
+};
 
-export type ReportForm = v.InferOutput<typeof reportFormSchema>;
+export type ReportForm = FormValues<typeof reportFormSchema>;
 
 export function isReportOutdated(createdAt: string, now: number): boolean {
   return now - toTimestamp(createdAt) > MAX_CURRENT_AGE_MS;

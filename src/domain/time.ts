@@ -1,9 +1,4 @@
-/**
- * Calendar and clock rules, all in Europe/Zagreb. A `date` is yyyy-MM-dd and a `time` is HH:mm.
- *
- * date-fns-tz needs only the numeric Intl fields that Hermes implements, so no polyfill is bundled.
- */
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+/** Calendar and clock rules, all in Europe/Zagreb. A `date` is yyyy-MM-dd and a `time` is HH:mm. */
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -25,6 +20,7 @@ export function toTimestamp(instant: Instant): number {
   return typeof instant === 'number' ? instant : Date.parse(instant);
 }
 
+const hourFormat = new Intl.DateTimeFormat('en-US', { timeZone: TIME_ZONE, hour: 'numeric' });
 const offsetsByHour = new Map<number, number>();
 
 /** Intl is a native call on Hermes, so it runs once for each hour: DST changes on the hour. */
@@ -32,17 +28,15 @@ function getOffsetMs(timestamp: number): number {
   const hourIndex = Math.floor(timestamp / HOUR_MS);
   let offsetMs = offsetsByHour.get(hourIndex);
   if (offsetMs === undefined) {
-    // Zagreb's offset is a whole number of hours, which the token "x" formats as "+01".
-    offsetMs = Number(formatInTimeZone(timestamp, TIME_ZONE, 'x')) * HOUR_MS;
+    const localHour = parseInt(hourFormat.format(timestamp), 10);
+    // The offset is 1 or 2 hours, so modulo 12 it is the same for a 12-hour and a 24-hour format.
+    offsetMs = ((localHour - new Date(timestamp).getUTCHours() + 24) % 12) * HOUR_MS;
     offsetsByHour.set(hourIndex, offsetMs);
   }
   return offsetMs;
 }
 
-/**
- * Returns yyyy-MM-ddTHH:mm in Zagreb. `formatInTimeZone` would pass through the device's zone, and
- * be one hour off for a time that the device's own DST change skips.
- */
+/** Returns yyyy-MM-ddTHH:mm in Zagreb, whatever the device's zone and its own DST changes. */
 function formatWallClock(instant: Instant): string {
   const timestamp = toTimestamp(instant);
   return new Date(timestamp + getOffsetMs(timestamp)).toISOString().slice(0, 16);

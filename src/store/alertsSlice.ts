@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { persistSlice } from './persistSlice';
 
 const MAX_SHOWN_ALERT_IDS = 200;
 
 /** Prevents a repeat when an alert arrives twice, or when its acknowledgement was lost. */
-const alertsSchema = v.object({ shownAlertIds: v.array(v.string()) });
+const alertsSchema = d.object({ shownAlertIds: d.array(d.string) });
 
-const initialState: v.InferOutput<typeof alertsSchema> = { shownAlertIds: [] };
+const initialState: d.DecoderType<typeof alertsSchema> = { shownAlertIds: [] };
 
 const alertsSlice = createSlice({
   name: 'alerts',

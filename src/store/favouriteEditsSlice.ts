@@ -1,20 +1,21 @@
 import { createSelector, createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
-import { type FavouriteEdit, favouriteEditSchema } from '../domain/favourites';
+import { FAVOURITE_EDIT_TYPES, type FavouriteEdit, favouriteSchema } from '../domain/favourites';
 import { persistSlice } from './persistSlice';
 import { endSession } from './sessionSlice';
 
-const queuedEditSchema = v.object({
-  ...favouriteEditSchema.entries,
-  id: v.string(),
+const queuedEditSchema = d.object({
+  type: d.oneOf(FAVOURITE_EDIT_TYPES),
+  favourite: favouriteSchema,
+  id: d.string,
   /** Only this account sees or sends the edit. */
-  userId: v.string(),
+  userId: d.string,
 });
-const favouriteEditsSchema = v.object({ queue: v.array(queuedEditSchema) });
+const favouriteEditsSchema = d.object({ queue: d.array(queuedEditSchema) });
 
-export type QueuedEdit = v.InferOutput<typeof queuedEditSchema>;
-type FavouriteEditsState = v.InferOutput<typeof favouriteEditsSchema>;
+export type QueuedEdit = d.DecoderType<typeof queuedEditSchema>;
+type FavouriteEditsState = d.DecoderType<typeof favouriteEditsSchema>;
 
 const initialState: FavouriteEditsState = { queue: [] };
 

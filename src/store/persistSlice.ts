@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
+import type { Decoder } from 'decoders';
 import { persistReducer } from 'redux-persist';
-import { type GenericSchema, is } from 'valibot';
 
 /** Raise it, and add a tested migration, whenever the stored shape of a slice changes. */
 const STORAGE_VERSION = 1;
@@ -12,7 +12,7 @@ const STORAGE_VERSION = 1;
  */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
-  schema: GenericSchema<State>,
+  schema: Decoder<State>,
 ): Reducer<State> {
   const reducer = persistReducer(
     {
@@ -21,7 +21,7 @@ export function persistSlice<State extends object>(
       storage: AsyncStorage,
       // The default timeout overwrites stored state with the initial state after a slow read.
       timeout: 0,
-      migrate: async (storedState) => (is(schema, storedState) ? storedState : undefined),
+      migrate: async (storedState) => (schema.decode(storedState).ok ? storedState : undefined),
     },
     slice.reducer,
   );

@@ -1,16 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { type Language, LANGUAGES } from '../i18n';
 import { persistSlice } from './persistSlice';
 
-const preferencesSchema = v.object({
+const preferencesSchema = d.object({
   /** `null` follows the device. */
-  language: v.nullable(v.picklist(LANGUAGES)),
-  starredStationIds: v.array(v.string()),
+  language: d.nullable(d.oneOf(LANGUAGES)),
+  starredStationIds: d.array(d.string),
 });
 
-const initialState: v.InferOutput<typeof preferencesSchema> = {
+const initialState: d.DecoderType<typeof preferencesSchema> = {
   language: null,
   starredStationIds: [],
 };

@@ -1,23 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { REPORT_TYPES } from '../domain/reports';
 import { persistSlice } from './persistSlice';
 import { endSession } from './sessionSlice';
 
-const draftSchema = v.object({
-  userId: v.string(),
-  tripId: v.string(),
-  type: v.optional(v.picklist(REPORT_TYPES)),
-  text: v.string(),
+const draftSchema = d.object({
+  userId: d.string,
+  tripId: d.string,
+  type: d.optional(d.oneOf(REPORT_TYPES)),
+  text: d.string,
   /** Epoch milliseconds until which the server refuses another report. */
-  nextPostAt: v.optional(v.number()),
+  nextPostAt: d.optional(d.number),
 });
 
-export type ReportDraft = v.InferOutput<typeof draftSchema>;
+export type ReportDraft = d.DecoderType<typeof draftSchema>;
 
-const stateSchema = v.object({ draft: v.nullable(draftSchema) });
-const initialState: v.InferOutput<typeof stateSchema> = { draft: null };
+const stateSchema = d.object({ draft: d.nullable(draftSchema) });
+const initialState: d.DecoderType<typeof stateSchema> = { draft: null };
 
 /** The unposted report. It survives a closed sheet, a restart and an expired session. */
 const reportDraftSlice = createSlice({

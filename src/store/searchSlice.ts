@@ -1,22 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { persistSlice } from './persistSlice';
 
 const MAX_RECENT_SEARCHES = 5;
 
-const stationSchema = v.object({ id: v.string(), name: v.string() });
-const routeSchema = v.object({ from: stationSchema, to: stationSchema });
-const searchSchema = v.object({
-  from: v.nullable(stationSchema),
-  to: v.nullable(stationSchema),
-  recentSearches: v.array(routeSchema),
+const stationSchema = d.object({ id: d.string, name: d.string });
+const routeSchema = d.object({ from: stationSchema, to: stationSchema });
+const searchSchema = d.object({
+  from: d.nullable(stationSchema),
+  to: d.nullable(stationSchema),
+  recentSearches: d.array(routeSchema),
 });
 
-export type SearchStation = v.InferOutput<typeof stationSchema>;
-export type SearchRoute = v.InferOutput<typeof routeSchema>;
+export type SearchStation = d.DecoderType<typeof stationSchema>;
+export type SearchRoute = d.DecoderType<typeof routeSchema>;
 
-const initialState: v.InferOutput<typeof searchSchema> = {
+const initialState: d.DecoderType<typeof searchSchema> = {
   from: null,
   to: null,
   recentSearches: [],

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as d from 'decoders';
 
 import { LANGUAGES } from '../i18n';
 import type { Schema } from '../lib/apiTypes';
@@ -7,27 +7,27 @@ import { persistSlice } from './persistSlice';
 
 export type User = Schema<'UserProfile'>;
 
-const userSchema = v.object({
-  id: v.string(),
-  displayName: v.nullable(v.string()),
-  email: v.nullable(v.string()),
-  authProvider: v.picklist(['email', 'google', 'apple']),
-  role: v.picklist(['user', 'moderator']),
-  suspendedUntil: v.nullable(v.string()),
-  language: v.picklist(LANGUAGES),
-  delayAlertsOn: v.boolean(),
-  cancellationAlertsOn: v.boolean(),
-  noticeAlertsOn: v.boolean(),
-}) satisfies v.GenericSchema<User>;
+const userSchema = d.object({
+  id: d.string,
+  displayName: d.nullable(d.string),
+  email: d.nullable(d.string),
+  authProvider: d.oneOf(['email', 'google', 'apple']),
+  role: d.oneOf(['user', 'moderator']),
+  suspendedUntil: d.nullable(d.string),
+  language: d.oneOf(LANGUAGES),
+  delayAlertsOn: d.boolean,
+  cancellationAlertsOn: d.boolean,
+  noticeAlertsOn: d.boolean,
+}) satisfies d.Decoder<User>;
 
 /** The token is not part of this state: it is kept only in secure storage. */
-const sessionSchema = v.object({
-  user: v.nullable(userSchema),
+const sessionSchema = d.object({
+  user: d.nullable(userSchema),
   /** True from a 401 until the app has opened the sign-in screen. */
-  isExpired: v.boolean(),
+  isExpired: d.boolean,
 });
 
-const initialState: v.InferOutput<typeof sessionSchema> = { user: null, isExpired: false };
+const initialState: d.DecoderType<typeof sessionSchema> = { user: null, isExpired: false };
 
 const sessionSlice = createSlice({
   name: 'session',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { is } from 'valibot';
 
 import { useToast } from '../../components/ui';
 import { alertTargetSchema, formatAlert, getAlertTarget } from '../../domain/alerts';
@@ -16,8 +15,9 @@ export function AlertObserver(): null {
   const showToast = useToast();
 
   const openTarget = useCallback(
-    (target: unknown) => {
-      if (!is(alertTargetSchema, target)) return;
+    (data: unknown) => {
+      const target = alertTargetSchema.value(data);
+      if (!target) return;
       if ('tripId' in target) navigation.navigate('TrainDetail', { tripId: target.tripId });
       else navigation.navigate('Notices', { noticeId: target.noticeId });
     },

@@ -1,8 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type Control, type Resolver, useForm } from 'react-hook-form';
+import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { GenericSchema } from 'valibot';
 
 import {
   type AccountFieldName,
@@ -11,20 +9,21 @@ import {
 } from '../../domain/accountForms';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { getErrorCode } from '../../lib/apiError';
+import { createFormResolver, type FormSchema } from '../../lib/formResolver';
 import { playConfirmationHaptic } from '../../services/haptics';
 import { getAuthErrorMessage } from './getAuthErrorMessage';
 
 const EMPTY_VALUES: AccountFormValues = { email: '', password: '', code: '', displayName: '' };
 
 interface AccountFormOptions<Values> {
-  schema: GenericSchema<Values> & { entries: object };
+  schema: FormSchema<Values>;
   defaultValues?: Partial<AccountFormValues>;
   /** A rejection is shown at its field, or else above the submit button. */
   onSubmit: (values: Values) => Promise<unknown>;
 }
 
 export interface AccountForm {
-  control: Control<AccountFormValues>;
+  control: Control<AccountFormValues, unknown, unknown>;
   getValue: (name: AccountFieldName) => string;
   focusField: (name: AccountFieldName) => void;
   submit: () => void;
@@ -42,18 +41,18 @@ export function useAccountForm<Values extends Partial<AccountFormValues>>({
   const isOnline = useIsOnline();
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { ...EMPTY_VALUES, ...defaultValues },
-    resolver: standardSchemaResolver(schema) as unknown as Resolver<AccountFormValues>,
+    resolver: createFormResolver<AccountFormValues, Values>(schema),
   });
   const { errors, isSubmitting } = formState;
 
-  async function sendValues(values: AccountFormValues): Promise<void> {
+  async function sendValues(values: Values): Promise<void> {
     try {
-      await onSubmit(values as Values);
+      await onSubmit(values);
       playConfirmationHaptic();
     } catch (error) {
       const code = getErrorCode(error);
       const fieldName = FIELD_NAMES_BY_ERROR_CODE[code];
-      if (fieldName && fieldName in schema.entries) {
+      if (fieldName && fieldName in schema) {
         setError(fieldName, { message: code }, { shouldFocus: true });
       } else {
         // The keyboard could cover the message.

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type ReportForm, reportFormSchema } from '../../domain/reports';
+import { createFormResolver } from '../../lib/formResolver';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { type ReportDraft, saveReportDraft } from '../../store/reportDraftSlice';
 import { useCountdown } from '../app/useCountdown';
@@ -21,7 +21,7 @@ export function useReportForm(tripId: string): UseFormReturn<ReportForm> {
   const userId = useCurrentUser()?.id;
   const draft = useReportDraft();
   const form = useForm<ReportForm>({
-    resolver: standardSchemaResolver(reportFormSchema),
+    resolver: createFormResolver(reportFormSchema),
     mode: 'onChange',
     defaultValues: draft?.tripId === tripId ? { type: draft.type, text: draft.text } : { text: '' },
   });
