@@ -187,14 +187,24 @@ describe('Ride Confirm', () => {
   });
 
   it('waits while offline, and confirms after reconnecting', async () => {
+    const { position } = device.location;
+    device.location.position = null;
+    await startRide();
     await device.setOnline(false);
-    await launchSignedIn(`${TRAIN_PATH}/ride`);
+    await advanceTime();
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
+    device.location.position = position;
     await device.setOnline(true);
     await advanceTime();
 
     expect(screen.getByLabelText('Post report')).toBeOnTheScreen();
+  });
+
+  it('cannot be started by a link', async () => {
+    await launchSignedIn(`${TRAIN_PATH}/ride`);
+
+    expect(getRideRequests()).toEqual([]);
   });
 
   it('lets a guest sign in, and then continues', async () => {

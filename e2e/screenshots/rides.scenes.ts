@@ -98,8 +98,12 @@ scene('ride confirm refusals', async ({ page, t, capture }) => {
   }
 });
 
-scene('ride confirm as a guest', async ({ page, t, capture }) => {
-  await page.goto(`/train/${(await findRideableTrain()).tripId}/ride`);
+scene('ride confirm after the session has expired', async ({ page, t, capture }) => {
+  await openTrain(page, 0);
+  await failRequests(page, '/rides', 401, 'unauthorized');
+  await getButton(page, t('rides.start')).click();
+  await page.getByText(t('auth.expiredTitle')).waitFor();
+  await getButton(page, t('common.back')).click();
   await page.getByText(t('rides.states.signedOut.title')).waitFor();
   await capture('ride-confirm-signed-out');
 });

@@ -37,7 +37,7 @@ export const linking: LinkingOptions<RootStackParams> = {
         },
       },
       TrainDetail: 'train/:tripId',
-      RideConfirm: 'train/:tripId/ride',
+      // RideConfirm has no link: opening it sends the user's position and ends an active ride.
       Notices: 'notices/:noticeId?',
       StationPicker: 'station-picker/:field(from|to)',
     },
