@@ -30,8 +30,8 @@ export function AccountCard({ user }: { user: User }): ReactElement {
         <Identity
           displayName={displayName}
           fallbackTitle={t('profile.noName')}
-          // The zero-width space makes a long email wrap before its domain.
-          subtitle={subtitle.replace('@', '\u200B@')}
+          subtitle={subtitle}
+          isSubtitleSingleLine={authProvider === 'email'}
           trailing={<Icon name="create-outline" size={22} color="secondaryText" />}
         />
       </Surface>

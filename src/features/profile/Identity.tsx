@@ -10,6 +10,8 @@ interface IdentityProps {
   /** Shown when there is no `displayName`. */
   fallbackTitle: string;
   subtitle: string;
+  /** Shortens the subtitle in its middle, for text without spaces to wrap at. */
+  isSubtitleSingleLine?: boolean;
   trailing?: ReactNode;
 }
 
@@ -17,10 +19,9 @@ export function Identity({
   displayName,
   fallbackTitle,
   subtitle,
+  isSubtitleSingleLine,
   trailing,
 }: IdentityProps): ReactElement {
-  // An address has no spaces, so it would wrap in the middle of a word.
-  const isEmail = subtitle.includes('@');
   return (
     <View style={styles.row}>
       <Avatar name={displayName} />
@@ -29,7 +30,7 @@ export function Identity({
         <Text
           variant="label"
           color="secondaryText"
-          numberOfLines={isEmail ? 1 : undefined}
+          numberOfLines={isSubtitleSingleLine ? 1 : undefined}
           ellipsizeMode="middle"
         >
           {subtitle}
