@@ -76,3 +76,19 @@ export function splitTrips(
     later: statuses.filter((status) => !isEarlier(status)),
   };
 }
+
+/**
+ * Returns today's trips. When they were downloaded before midnight, it adds the previous day's
+ * trips that have not left, as a newer response would.
+ */
+export function addOvernightTrips(
+  { trips, updatedAt }: { trips: Trip[]; updatedAt: number },
+  previousDayTrips: readonly Trip[],
+  now: number,
+): Trip[] {
+  if (getDate(updatedAt) >= getDate(now)) return trips;
+  const overnightTrips = getTripStatuses(previousDayTrips, now)
+    .filter(({ phase }) => phase !== 'departed')
+    .map(({ trip }) => trip);
+  return [...overnightTrips, ...trips];
+}

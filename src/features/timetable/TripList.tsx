@@ -18,10 +18,12 @@ import {
 import { formatDate, formatRelativeDate } from '../../domain/dateLabels';
 import { addDaysToDate, getDate } from '../../domain/time';
 import { type RouteDay, validateSearch } from '../../domain/timetableSearch';
+import { addOvernightTrips } from '../../domain/trips';
 import { getViewState } from '../../domain/viewState';
 import { useConnectionStatus } from '../../hooks/app/useConnectionStatus';
 import { useFreshnessLabel } from '../../hooks/app/useFreshnessLabel';
 import { useRefresh } from '../../hooks/app/useRefresh';
+import { usePreviousDayTrips } from '../../hooks/timetable/usePreviousDayTrips';
 import { useTimetableQuery } from '../../hooks/timetable/useTimetableQuery';
 import { getErrorCode } from '../../lib/apiError';
 import { SPACING } from '../../theme';
@@ -53,7 +55,10 @@ export function TripList({
   const isToday = search.date === today;
   const nextDaySearch = { ...search, date: addDaysToDate(search.date, 1) };
   const query = useTimetableQuery(search, today);
-  const trips = query.data?.trips ?? [];
+  const [previousDayTrips = []] = usePreviousDayTrips(isToday ? [search] : [], today);
+  const trips = query.data
+    ? addOvernightTrips({ ...query.data, updatedAt: query.dataUpdatedAt }, previousDayTrips, now)
+    : [];
   const hasTrips = trips.length > 0;
   const hasNextDay = hasTrips && validateSearch(nextDaySearch, today) === null;
   const nextDayQuery = useTimetableQuery(nextDaySearch, today, hasNextDay);

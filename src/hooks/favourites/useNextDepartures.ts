@@ -3,7 +3,9 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { FavouriteRoute } from '../../domain/favourites';
 import { findNextDepartures, type NextDepartures } from '../../domain/nextDepartures';
 import { getDate } from '../../domain/time';
+import { addOvernightTrips } from '../../domain/trips';
 import { useServices } from '../../services/context';
+import { usePreviousDayTrips } from '../timetable/usePreviousDayTrips';
 import { type Timetable, useTimetableQueryOptions } from '../timetable/useTimetableQuery';
 
 export interface RouteDepartures extends NextDepartures {
@@ -18,15 +20,19 @@ export interface RouteDepartures extends NextDepartures {
  */
 export function useNextDepartures(routes: FavouriteRoute[], now: number): RouteDepartures[] {
   const { client } = useServices().queryCache;
-  const getOptions = useTimetableQueryOptions(getDate(now));
+  const today = getDate(now);
+  const getOptions = useTimetableQueryOptions(today);
+  const previousDayTrips = usePreviousDayTrips(routes, today);
 
-  const searches = routes.map((route) => ({
-    route,
-    ...findNextDepartures(
-      (date) => client.getQueryData<Timetable>(getOptions({ ...route, date }).queryKey),
-      now,
-    ),
-  }));
+  const searches = routes.map((route, index) => {
+    function getTimetable(date: string): Timetable | undefined {
+      const state = client.getQueryState<Timetable>(getOptions({ ...route, date }).queryKey);
+      if (!state?.data || date !== today) return state?.data;
+      const day = { trips: state.data.trips, updatedAt: state.dataUpdatedAt };
+      return { ...state.data, trips: addOvernightTrips(day, previousDayTrips[index] ?? [], now) };
+    }
+    return { route, ...findNextDepartures(getTimetable, now) };
+  });
   const days = searches.flatMap(({ route, dates }) => dates.map((date) => ({ route, date })));
   const queries = useQueries({
     queries: days.map(({ route, date }) => getOptions({ ...route, date })),
