@@ -53,6 +53,16 @@ describe('delivery', () => {
     expect(device.backend.socketServer.clients.size).toBe(0);
   });
 
+  it('removes delivered notifications at sign-out', async () => {
+    await launchSignedIn('profile');
+    await emitAlert();
+    expect(getNotificationTitles()).toEqual([ALERT_TITLE]);
+
+    await press('Sign out');
+
+    expect(getNotificationTitles()).toEqual([]);
+  });
+
   it("words an alert in the user's language", async () => {
     jest.mocked(getLocales).mockReturnValue([{ languageCode: 'hr' }]);
     await launchSignedIn();

@@ -7,7 +7,8 @@ function createFixture(getItem = async () => null) {
   const store = createStore();
   const queryCache = { removeQueries: jest.fn() };
   const secureStorage = { getItem, setItem: jest.fn(), removeItem: jest.fn() };
-  return { store, queryCache, session: createSession(store, queryCache, secureStorage) };
+  const adapters = { secureStorage, notifier: { dismissAll: jest.fn() } };
+  return { store, queryCache, session: createSession(store, queryCache, adapters) };
 }
 
 it('ignores a token that an earlier installation left in the Keychain', async () => {

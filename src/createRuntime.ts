@@ -18,7 +18,7 @@ interface Runtime {
 export function createRuntime(apiUrl: string, adapters: Adapters): Runtime {
   const store = createStore();
   const queryCache = createQueryCache();
-  const session = createSession(store, queryCache, adapters.secureStorage);
+  const session = createSession(store, queryCache, adapters);
   const api = createApiClient({
     baseUrl: apiUrl,
     fetch: adapters.fetch,

@@ -1,15 +1,15 @@
-import type { SecureStorage } from './services/device/secureStorage';
+import type { Adapters } from './services/device/adapters';
 import type { QueryCache } from './services/queryCache';
 import { PERSONAL_QUERY_KEY, type Session } from './services/session';
 import { createTokenStore } from './services/tokenStore';
 import type { AppStore } from './store';
 import { endSession, expireSession, startSession } from './store/sessionSlice';
 
-/** Keeps the three parts of a session in step: the token, the user and the personal queries. */
+/** Keeps the parts of a session in step: token, user, personal queries and notifications. */
 export function createSession(
   store: AppStore,
   queryCache: QueryCache,
-  secureStorage: SecureStorage,
+  { notifier, secureStorage }: Pick<Adapters, 'notifier' | 'secureStorage'>,
 ): Session {
   const tokenStore = createTokenStore(secureStorage);
 
@@ -22,6 +22,7 @@ export function createSession(
     await Promise.allSettled([
       tokenStore.removeToken(),
       queryCache.removeQueries(PERSONAL_QUERY_KEY),
+      notifier.dismissAll(),
     ]);
   }
 

@@ -30,6 +30,10 @@ export class FakeNotifier implements Notifier {
     this.notifications.push(notification);
   }
 
+  async dismissAll() {
+    this.notifications = [];
+  }
+
   subscribeToTaps(listener: (data: unknown) => void) {
     this.tapListener = listener;
     if (this.launchData) listener(this.launchData);

@@ -8,6 +8,7 @@ const BANNER_STYLE = `position: fixed; z-index: 10000; left: 8px; right: 8px;
   font: 14px/20px ${FONT_FAMILIES.regular}; text-align: left; cursor: pointer;
   color: ${LIGHT_COLORS.text}; background: ${LIGHT_COLORS.surface}; box-shadow: 0 6px 24px #0005`;
 
+const banners = new Set<HTMLElement>();
 const tapListeners = new Set<(data: unknown) => void>();
 
 function showBanner({ title, body, data }: LocalNotification): void {
@@ -22,6 +23,7 @@ function showBanner({ title, body, data }: LocalNotification): void {
     tapListeners.forEach((listener) => listener(data));
   };
   document.body.append(banner);
+  banners.add(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }
 
@@ -40,6 +42,10 @@ export const browserNotifier: Notifier = {
     }
   },
   show: async (notification) => showBanner(notification),
+  async dismissAll() {
+    banners.forEach((banner) => banner.remove());
+    banners.clear();
+  },
   subscribeToTaps(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

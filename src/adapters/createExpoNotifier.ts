@@ -2,6 +2,7 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationPermissionsStatus,
@@ -62,6 +63,7 @@ export function createExpoNotifier(): Notifier {
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
     },
+    dismissAll: dismissAllNotificationsAsync,
     subscribeToTaps(listener) {
       function handleResponse(response: NotificationResponse | null): void {
         if (!response) return;

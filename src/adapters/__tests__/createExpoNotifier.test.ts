@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -70,6 +71,12 @@ it('rejects when scheduling fails', async () => {
   library.scheduleNotificationAsync.mockRejectedValue(new Error('scheduling failed'));
 
   await expect(createExpoNotifier().show(NOTIFICATION)).rejects.toThrow('scheduling failed');
+});
+
+it('dismisses the delivered notifications', async () => {
+  await createExpoNotifier().dismissAll();
+
+  expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 it('reports the tap that started the app, and clears it', () => {

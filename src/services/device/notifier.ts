@@ -20,6 +20,8 @@ export interface Notifier {
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
+  /** Removes the app's delivered notifications from the tray. */
+  dismissAll(): Promise<void>;
   /** Reports each tap once, including the one that started the app. Returns the unsubscriber. */
   subscribeToTaps(listener: (data: unknown) => void): () => void;
 }
