@@ -34,15 +34,16 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
 
 # With keepalives, each side notices a lost host within 25 s instead of the system's 2 hours. On
-# PostgreSQL's side, that releases the advisory locks of a worker whose host lost power.
+# PostgreSQL's side, that releases the advisory locks of a worker whose host lost power. JIT is off
+# because compiling a query with a high cost estimate takes up to 350 ms, and running it 10 ms.
 CONNECTION_PARAMETERS: dict[str, Any] = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
     "keepalives_idle": 10,
     "keepalives_interval": 5,
     "keepalives_count": 3,
     "tcp_user_timeout": 25_000,
-    "options": "-c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 "
-    "-c tcp_keepalives_count=3",
+    "options": "-c timezone=UTC -c jit=off -c tcp_keepalives_idle=10 "
+    "-c tcp_keepalives_interval=5 -c tcp_keepalives_count=3",
 }
 
 SessionFactory = async_sessionmaker[AsyncSession]
