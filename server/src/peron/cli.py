@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 
 from peron.clock import SystemClock
 from peron.feeds.errors import FeedError
+from peron.garbage_collector import configure_garbage_collector
 from peron.logs import configure_logging
 from peron.migrations import has_pending_migrations, migrate_database
 from peron.settings import ApiSettings, DatabaseSettings, WorkerSettings, load_settings
@@ -53,6 +54,7 @@ def import_timetable(source: Annotated[str, typer.Argument(metavar="PATH_OR_URL"
     """Import a GTFS zip. A rejected feed leaves the previous timetable in place."""
     database_url = load_settings(DatabaseSettings).database_url
     require_current_schema(database_url)
+    configure_garbage_collector()
     try:
         with exit_on_database_outage():
             asyncio.run(import_timetable_source(source, database_url, SystemClock()))
@@ -105,5 +107,6 @@ def start_worker() -> None:
     settings = load_settings(WorkerSettings)
     require_current_schema(settings.database_url)
     configure_logging()
+    configure_garbage_collector()
     lower_process_priority()
     asyncio.run(run_worker(settings, SystemClock()))

@@ -1,6 +1,5 @@
 """The API application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -19,6 +18,7 @@ from peron.clock import Clock, SystemClock
 from peron.database import create_engine, create_read_engine, create_session_factory
 from peron.errors import ERROR_RESPONSES, register_error_handlers
 from peron.favourites.router import router as favourites_router
+from peron.garbage_collector import configure_garbage_collector
 from peron.logs import configure_logging
 from peron.moderation.router import router as moderation_router
 from peron.notices.matching import NoticeMatcherCache
@@ -34,8 +34,6 @@ from peron.stations.router import router as stations_router
 from peron.timetable.router import router as timetable_router
 from peron.trains.router import router as trains_router
 from peron.users.router import router as users_router
-
-GC_ALLOCATION_THRESHOLD = 20_000
 
 ROUTERS = [
     health.router,
@@ -113,16 +111,6 @@ def create_app(settings: ApiSettings, clock: Clock) -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(CacheHitMiddleware, cache=app.state.response_cache)
     return app
-
-
-def configure_garbage_collector() -> None:
-    """Call once the app is built. By default, a full collection stalls every request for 150 ms.
-
-    Freezing excludes the modules and the app from collections. The higher threshold lets a
-    request's objects die before they reach the oldest generation, whose growth starts one.
-    """
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_production_app() -> FastAPI:
