@@ -182,15 +182,19 @@ async def upsert_trains(session: AsyncSession, rows: Iterable[Row]) -> None:
 async def write_trains(session: AsyncSession, trains: Sequence[DatedTrain], now: datetime) -> None:
     """Insert or replace `trains`. Live values carry over to the stops at the same stations."""
     live_values = await remove_stop_times(session, trains)
-    writes = []
-    for train in trains:
-        times = train.resolve_times()
-        is_finished = times[-2] <= now and train.trip_id not in live_values
-        writes.append(TrainWrite(train, times, live_values.get(train.trip_id, {}), is_finished))
+    train_rows = []
 
-    await upsert_trains(session, map(build_train_row, writes))
-    stop_time_rows = (row for write in writes for row in build_stop_time_rows(write))
-    await copy_rows(session, StopTime.__tablename__, STOP_TIME_COLUMNS, stop_time_rows)
+    # A generator resolves the times while PostgreSQL indexes the previous rows, and keeps none.
+    def iterate_stop_time_rows() -> Iterator[Row]:
+        for train in trains:
+            times = train.resolve_times()
+            is_finished = times[-2] <= now and train.trip_id not in live_values
+            write = TrainWrite(train, times, live_values.get(train.trip_id, {}), is_finished)
+            train_rows.append(build_train_row(write))
+            yield from build_stop_time_rows(write)
+
+    await copy_rows(session, StopTime.__tablename__, STOP_TIME_COLUMNS, iterate_stop_time_rows())
+    await upsert_trains(session, train_rows)
     # Searches and the live step need statistics at once; autovacuum would take up to a minute.
     await session.execute(
         text(
