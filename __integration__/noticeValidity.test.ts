@@ -60,11 +60,11 @@ it.each([
 });
 
 it.each([
-  ['2026-10-26', '2026-10-30', 'until 30 Oct'],
+  ['2026-10-26', '2026-10-30', 'until 30\u00A0Oct'],
   ['2026-10-26', '2026-10-27', 'today'],
   ['2026-10-26', null, 'until further notice'],
-  ['2026-11-02', '2026-11-06', 'from 2 Nov'],
-  ['2026-10-25', '2026-10-26', 'ended 26 Oct'],
+  ['2026-11-02', '2026-11-06', 'from 2\u00A0Nov'],
+  ['2026-10-25', '2026-10-26', 'ended 26\u00A0Oct'],
 ])('formatNoticeSummary describes %s..%s as "%s"', (firstDate, lastDate, expected) => {
   const notice = buildNotice('Knin', { periods: [buildPeriod(firstDate, lastDate)] });
 

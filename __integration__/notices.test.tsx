@@ -27,7 +27,7 @@ describe('list', () => {
   it('starts with the active notices', async () => {
     await openNotices([EXPIRED_NOTICE, buildNotice('Karlovac - Ogulin')]);
 
-    expect(getRowLabels()).toEqual(['Karlovac – Ogulin, Replacement buses · until 30 Oct']);
+    expect(getRowLabels()).toEqual(['Karlovac – Ogulin, Replacement buses · until 30\u00A0Oct']);
   });
 
   it('lists expired notices last under "All"', async () => {
@@ -36,8 +36,8 @@ describe('list', () => {
     await press('All');
 
     expect(getRowLabels()).toEqual([
-      'Knin, Replacement buses · until 30 Oct',
-      'Pula, Replacement buses · ended 26 Oct',
+      'Knin, Replacement buses · until 30\u00A0Oct',
+      'Pula, Replacement buses · ended 26\u00A0Oct',
     ]);
   });
 

@@ -94,7 +94,7 @@ describe('saved routes', () => {
 
     await launchSignedIn();
 
-    expect(screen.getByText('Cancelled: 16:30')).toBeOnTheScreen();
+    expect(screen.getByText('The 16:30 train is cancelled')).toBeOnTheScreen();
   });
 
   it('says when a route has no direct trains', async () => {

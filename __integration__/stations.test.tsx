@@ -108,7 +108,7 @@ describe('board rows', () => {
     await openBoard(buildDeparture(), buildBoardRow('4102', '2026-10-28T00:46:00+01:00'));
 
     const texts = screen.getAllByText(/^(702|4102|Tomorrow.*)$/).map(({ children }) => children[0]);
-    expect(texts).toEqual(['702', 'Tomorrow, 28 Oct', '4102']);
+    expect(texts).toEqual(['702', 'Tomorrow, 28\u00A0Oct', '4102']);
   });
 
   it("opens the row's own run, with this station as the passenger's", async () => {

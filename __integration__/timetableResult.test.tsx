@@ -262,7 +262,7 @@ describe('errors', () => {
     async (date) => {
       await launchApp(`${RESULT_PATH}?date=${date}`);
 
-      expect(screen.getByText('Choose a date from today to 30 days ahead')).toBeOnTheScreen();
+      expect(screen.getByText('Choose a date from today to 30 days ahead.')).toBeOnTheScreen();
       expect(device.backend.api.getRequests('get', '/timetable')).toEqual([]);
     },
   );
@@ -296,6 +296,15 @@ describe('errors', () => {
     await launchApp(`${RESULT_PATH}?date=2026-11-20`);
 
     expect(screen.getByText('Not published yet')).toBeOnTheScreen();
+  });
+
+  it("offers a retry when today's timetable is not published", async () => {
+    device.backend.api.refuse('get', '/timetable', new Refusal(404, 'timetable_not_published'));
+    await launchApp(RESULT_PATH);
+
+    await press('Try again');
+
+    expect(getRequestCount(TODAY)).toBe(2);
   });
 
   it('loads the trains when a failed request is retried', async () => {

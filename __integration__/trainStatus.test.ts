@@ -32,3 +32,11 @@ it('clears the next stop of a cancelled train', () => {
   expect(train.nextStationName).toBeNull();
   expect(train.stops.every(({ cancelled }) => cancelled)).toBe(true);
 });
+
+it('serves the stops again when a cancellation is withdrawn', () => {
+  const cancelledTrain = applyChanges({ state: 'cancelled', nextStationId: null });
+
+  const { stops } = applyTrainStatus(cancelledTrain, { ...TRAIN, state: 'running' });
+
+  expect(stops.map(({ cancelled }) => cancelled)).toEqual([false, false, false]);
+});

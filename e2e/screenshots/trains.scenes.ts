@@ -103,6 +103,8 @@ scene('train detail before and after the run', async ({ page, t, capture }) => {
 
 scene('train detail of a cancelled train', async ({ page, t, capture }) => {
   const { tripId } = await findRunningTrain(() => true);
+  // The server's `status` messages would report the train as running.
+  await page.routeWebSocket('**/ws', () => undefined);
   await page.route(`${API_URL}/trains/${tripId}`, async (route) => {
     const train = await (await route.fetch()).json();
     const stops = train.stops.map((stop) => ({ ...stop, cancelled: true, passed: false }));

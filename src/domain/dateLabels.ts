@@ -9,7 +9,7 @@ import { formatTime, getDate, getDayDifference, type Instant } from './time';
 const DATE_PATTERNS = {
   weekday: { en: 'EEE', hr: 'EEE' },
   dayOfMonth: { en: 'd', hr: 'd' },
-  short: { en: 'd MMM', hr: 'd.\u00A0M.' },
+  short: { en: 'd\u00A0MMM', hr: 'd.\u00A0M.' },
   medium: { en: 'EEE d MMM', hr: 'EEE d.\u00A0M.' },
   long: { en: 'EEEE d MMMM', hr: 'EEEE, d. MMMM' },
 };
@@ -37,7 +37,9 @@ export function formatRelativeDate(date: string, today: string): string {
 export function formatDateTime(instant: Instant, now: number): string {
   const date = getDate(instant);
   const time = formatTime(instant);
-  return date === getDate(now) ? time : `${formatDate(date, 'short')} ${time}`;
+  return date === getDate(now)
+    ? time
+    : i18n.t('common.dateAndTime', { date: formatDate(date, 'short'), time });
 }
 
 export function formatDuration(totalMinutes: number): string {

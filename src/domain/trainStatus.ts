@@ -52,6 +52,8 @@ export function applyTrainStatus(train: TrainDetail, status: Schema<'TrainStatus
     stops: train.stops.map((stop) => ({
       ...(stop === nextStop ? delayStop(stop, delayMin) : stop),
       passed: stop.seq < nextStop.seq,
+      // A withdrawn cancellation had marked every stop.
+      cancelled: stop.cancelled && train.state !== 'cancelled',
     })),
   };
 }

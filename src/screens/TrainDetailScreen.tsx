@@ -21,13 +21,14 @@ import { useLiveTrainStatus } from '../hooks/realtime/useLiveTrainStatus';
 import { useReportsQuery } from '../hooks/reports/useReportsQuery';
 import { useTrainQuery } from '../hooks/trains/useTrainQuery';
 import type { RootStackParams } from '../lib/routeParams';
-import { SPACING } from '../theme';
+import { SPACING, useIsCompactLayout } from '../theme';
 
 export function TrainDetailScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParams, 'TrainDetail'>): ReactElement {
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   const query = useTrainQuery(route.params);
   const reportsQuery = useReportsQuery(route.params.tripId);
   useLiveTrainStatus(route.params.tripId);
@@ -45,6 +46,9 @@ export function TrainDetailScreen({
   }
   const train = advanceTrain(state.data, query.dataUpdatedAt, now);
   const tab = route.params.tab === 'reports' ? 'reports' : 'stops';
+  const notices = train.noticeIds.length > 0 && <TrainNotices noticeIds={train.noticeIds} />;
+  // In a compact layout, a banner and the notices together would leave no space for the stops.
+  const areNoticesPinned = !isCompact || connection.state === 'connected';
 
   return (
     <Page>
@@ -60,9 +64,7 @@ export function TrainDetailScreen({
           reportCount={reportsQuery.data?.length ?? train.reportCount}
           onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
         />
-        {tab === 'stops' && train.noticeIds.length > 0 && (
-          <TrainNotices noticeIds={train.noticeIds} />
-        )}
+        {tab === 'stops' && areNoticesPinned && notices}
       </View>
       {tab === 'reports' ? (
         <ReportList query={reportsQuery} />
@@ -72,6 +74,7 @@ export function TrainDetailScreen({
           train={train}
           passengerStations={route.params}
           updatedAt={query.dataUpdatedAt}
+          footer={!areNoticesPinned && notices}
           {...refreshProps}
         />
       )}

@@ -13,6 +13,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   inputBackground: '#ECF0F6',
   selectedSegment: '#FFFFFF',
+  switchTrack: '#66728A',
   toastBackground: '#1E2C4D',
   border: '#DDE3EE',
   backdrop: 'rgba(10, 17, 32, 0.6)',
@@ -99,6 +100,9 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Large styles grow less than body text, as the platforms' own do, so that headers leave room. */
+export const MAX_FONT_SCALES = { display: 1.3, title: 1.6 } as const;
 
 export const SPACING = {
   xxs: 2,

@@ -13,7 +13,7 @@ interface ExpectedTimeProps {
   delay: Delay;
   variant?: TextVariant;
   /** Where the struck-out scheduled time goes, relative to the expected one. */
-  scheduledPosition?: 'after' | 'before' | 'below';
+  scheduledPosition?: 'after' | 'before' | 'below' | 'belowEnd';
   isMuted?: boolean;
 }
 
@@ -45,7 +45,7 @@ export function ExpectedTime({
       </Text>
       {isChanged && (
         <Text
-          variant={scheduledPosition === 'below' ? 'caption' : 'label'}
+          variant={scheduledPosition.startsWith('below') ? 'caption' : 'label'}
           color="secondaryText"
           style={styles.struckOut}
         >
@@ -57,8 +57,9 @@ export function ExpectedTime({
 }
 
 const styles = StyleSheet.create({
-  after: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  before: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  after: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  before: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   below: { flexDirection: 'column' },
+  belowEnd: { flexDirection: 'column', alignItems: 'flex-end' },
   struckOut: { textDecorationLine: 'line-through' },
 });

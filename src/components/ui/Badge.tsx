@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, type Tone, TONES, useTheme } from '../../theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING, type Tone, TONES, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** A large badge shares a line of the header, whose text grows as little. */
+const MAX_LARGE_FONT_SCALE = MAX_FONT_SCALES.display;
 
 export interface BadgeProps {
   label: string;
@@ -24,6 +27,7 @@ export function Badge({ label, tone, icon, hasDot, isLarge }: BadgeProps): React
         variant={isLarge ? 'body' : 'badge'}
         weight="semibold"
         color={foreground}
+        maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -40,7 +44,7 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1 },
   large: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },

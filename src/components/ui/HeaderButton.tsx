@@ -40,7 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     backgroundColor: colors.headerControl,
   },
   label: { flexShrink: 1 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { RADIUS, SPACING, useTheme } from '../../theme';
+import { type ColorName, RADIUS, SPACING, useTheme } from '../../theme';
 import { Surface } from './Surface';
 
 const PULSE_ANIMATION = {
@@ -17,13 +17,15 @@ const PULSE_ANIMATION = {
 export function PlaceholderBar({
   width,
   height = 16,
+  color = 'border',
 }: {
   width: DimensionValue;
   height?: number;
+  color?: ColorName;
 }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={{ width, height, borderRadius: RADIUS.badge, backgroundColor: colors.border }} />
+    <View style={{ width, height, borderRadius: RADIUS.badge, backgroundColor: colors[color] }} />
   );
 }
 

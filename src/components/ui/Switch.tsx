@@ -10,7 +10,7 @@ export function Switch(props: SwitchProps & { accessibilityLabel: string }): Rea
       {...props}
       hitSlop={SPACING.md}
       thumbColor={colors.onPrimary}
-      trackColor={{ true: colors.primary, false: colors.secondaryText }}
+      trackColor={{ true: colors.primary, false: colors.switchTrack }}
     />
   );
 }

@@ -5,13 +5,11 @@ import {
   type ColorName,
   FONT_FAMILIES,
   type FontWeight,
+  MAX_FONT_SCALES,
   type TextVariant,
   TYPOGRAPHY,
   useTheme,
 } from '../../theme';
-
-/** Large styles grow less than body text, as the platforms' own do, so that headers leave room. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.6 };
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -32,9 +30,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

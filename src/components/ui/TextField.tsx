@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   hint?: string;
   error?: string;
+  /** The text's length, shown beside the hint or the error. */
+  counter?: string;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -22,6 +24,7 @@ export function TextField({
   icon,
   hint,
   error,
+  counter,
   trailing,
   onFocus,
   onBlur,
@@ -56,16 +59,29 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text variant="label" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : (
-        hint !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {hint}
-          </Text>
-        )
+      {Boolean(error || hint || counter) && (
+        <View style={styles.notes}>
+          {error ? (
+            <Text
+              variant="label"
+              color="danger"
+              role="alert"
+              aria-live="polite"
+              style={styles.note}
+            >
+              {error}
+            </Text>
+          ) : (
+            <Text variant="caption" color="secondaryText" style={styles.note}>
+              {hint}
+            </Text>
+          )}
+          {counter !== undefined && (
+            <Text variant="caption" isNumeric color={error ? 'danger' : 'secondaryText'}>
+              {counter}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -97,5 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  notes: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  note: { flex: 1 },
+  multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 }));

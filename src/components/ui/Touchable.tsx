@@ -21,7 +21,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       role="button"
       {...props}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner, Surface, Text, TextButton } from '../../components/ui';
 import { getViewState } from '../../domain/viewState';
 import { useConnectionStatus } from '../../hooks/app/useConnectionStatus';
 import { useRefresh } from '../../hooks/app/useRefresh';
 import type { RunningTrainsQuery } from '../../hooks/trains/useTrainsQuery';
-import { MAP_CONTROL_SHADOW, SIZES, SPACING, useTheme } from '../../theme';
+import { MAP_CONTROL_SHADOW, RADIUS, SIZES, SPACING, useTheme } from '../../theme';
 
 function StatusCard({
   message,
@@ -28,7 +28,7 @@ function StatusCard({
 }
 
 /** Says why the map has no trains, or why the ones that it has may be out of date. */
-export function MapStatus({ query }: { query: RunningTrainsQuery }): ReactElement {
+export function MapStatus({ query }: { query: RunningTrainsQuery }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -60,7 +60,12 @@ export function MapStatus({ query }: { query: RunningTrainsQuery }): ReactElemen
       </StatusCard>
     );
   }
-  return <ConnectionBanner {...connection} />;
+  if (connection.state === 'connected') return null;
+  return (
+    <View style={styles.banner}>
+      <ConnectionBanner {...connection} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     boxShadow: MAP_CONTROL_SHADOW,
   },
+  banner: { borderRadius: RADIUS.control, boxShadow: MAP_CONTROL_SHADOW },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: SPACING.md },
 });

@@ -38,7 +38,10 @@ function getNotes(
   }
   if (cancellations.length > 0) {
     const times = cancellations.map(({ departureAt }) => formatTime(departureAt)).join(', ');
-    const message = t('now.cancelledDepartures', { times });
+    const message = t(
+      cancellations.length === 1 ? 'now.cancelledDeparture' : 'now.cancelledDepartures',
+      { times },
+    );
     notes.push({ icon: 'close-circle', color: 'danger', message });
   }
   if (noticeIds.length > 0) {
@@ -105,6 +108,7 @@ export function RouteCard({ result, today }: RouteCardProps): ReactElement {
           ))}
         </View>
       )}
+      {cells.length > 0 && notes.length > 0 && <View style={styles.divider} />}
       {notes.map((note) => (
         <CardNote key={note.icon} {...note} />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Dialog, Text, TextField, useToast } from '../../components/ui';
 import { getRefusalMessage } from '../../domain/refusalMessage';
@@ -56,19 +56,26 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
     );
   }
 
+  const submit = handleSubmit((values) => mutate(values, { onSuccess: handleSuccess }));
   const footer = (
     <>
       {renderBanner()}
-      <Button
-        label={
-          waitSeconds > 0
-            ? t('reports.postAfter', { time: formatWaitTime(waitSeconds) })
-            : t('reports.post')
-        }
-        isLoading={isPending}
-        isDisabled={!isOnline || waitSeconds > 0}
-        onPress={handleSubmit((values) => mutate(values, { onSuccess: handleSuccess }))}
-      />
+      {waitSeconds > 0 ? (
+        <Button
+          variant="secondary"
+          label={t('reports.postAfter', { time: formatWaitTime(waitSeconds) })}
+          isDisabled
+          onPress={submit}
+          style={styles.countdown}
+        />
+      ) : (
+        <Button
+          label={t('reports.post')}
+          isLoading={isPending}
+          isDisabled={!isOnline}
+          onPress={submit}
+        />
+      )}
     </>
   );
 
@@ -80,37 +87,34 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
       <Controller
         control={control}
         name="type"
-        render={({ field }) => <ReportTypePicker value={field.value} onChange={field.onChange} />}
+        render={({ field, fieldState }) => (
+          <ReportTypePicker
+            value={field.value}
+            isInvalid={fieldState.invalid}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}
         name="text"
         render={({ field, fieldState }) => (
-          <View style={styles.textField}>
-            {/* `maxLength` counts UTF-16 code units, so it would stop at 70 emoji. */}
-            <TextField
-              multiline
-              isLabelHidden
-              label={t('reports.textLabel')}
-              placeholder={t('reports.textPlaceholder')}
-              enterKeyHint="done"
-              submitBehavior="blurAndSubmit"
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error && t('errors.report_text_too_long')}
-            />
-            <Text
-              variant="caption"
-              isNumeric
-              color={fieldState.error ? 'danger' : 'secondaryText'}
-              style={styles.length}
-            >
-              {t('reports.length', {
-                length: getReportLength(field.value),
-                maxLength: MAX_REPORT_LENGTH,
-              })}
-            </Text>
-          </View>
+          // `maxLength` counts UTF-16 code units, so it would stop at 70 emoji.
+          <TextField
+            multiline
+            isLabelHidden
+            label={t('reports.textLabel')}
+            placeholder={t('reports.textPlaceholder')}
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error && t('errors.report_text_too_long')}
+            counter={t('reports.length', {
+              length: getReportLength(field.value),
+              maxLength: MAX_REPORT_LENGTH,
+            })}
+          />
         )}
       />
     </Dialog>
@@ -119,6 +123,6 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
 
 const styles = StyleSheet.create({
   audience: { marginTop: -SPACING.sm },
-  textField: { gap: SPACING.xs },
-  length: { alignSelf: 'flex-end' },
+  // The time has to stay readable, although the button is disabled.
+  countdown: { opacity: 1 },
 });

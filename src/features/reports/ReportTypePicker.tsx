@@ -13,10 +13,15 @@ const BREAKABLE_SLASH = '/\u200B';
 
 interface ReportTypePickerProps {
   value: ReportType | undefined;
+  isInvalid: boolean;
   onChange: (type: ReportType) => void;
 }
 
-export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): ReactElement {
+export function ReportTypePicker({
+  value,
+  isInvalid,
+  onChange,
+}: ReportTypePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
@@ -33,7 +38,7 @@ export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): Re
               aria-checked={isSelected}
               accessibilityLabel={label}
               onPress={() => onChange(type)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, isSelected && styles.selected, isInvalid && styles.invalid]}
             >
               <Icon
                 name={REPORT_TYPE_ICONS[type][isSelected ? 'filled' : 'outline']}
@@ -72,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   selected: { borderColor: colors.primaryText, backgroundColor: colors.primaryBackground },
+  invalid: { borderColor: colors.danger },
   label: { flex: 1 },
 }));

@@ -13,6 +13,7 @@ import { formatTime } from '../../domain/time';
 import { formatSpokenDirection } from '../../domain/trains';
 import { SPACING, useIsCompactLayout } from '../../theme';
 
+const PLACEHOLDER_NAME_WIDTHS = ['60%', '45%', '70%', '40%', '55%', '65%'] as const;
 const TIME_COLUMN_WIDTH = 54;
 
 interface BoardRowProps extends BoardEntry {
@@ -82,15 +83,16 @@ export const BoardRow = memo(BoardRowView);
 
 export function BoardRowPlaceholder(): ReactElement {
   return (
-    <LoadingPlaceholder cardCount={6}>
-      <View style={styles.placeholder}>
-        <PlaceholderBar width={TIME_COLUMN_WIDTH} height={22} />
-        <View style={styles.train}>
-          <PlaceholderBar width="80%" />
-          <PlaceholderBar width="40%" />
+    <LoadingPlaceholder cardCount={1}>
+      {PLACEHOLDER_NAME_WIDTHS.map((width) => (
+        <View key={width} style={styles.placeholder}>
+          <PlaceholderBar width={TIME_COLUMN_WIDTH} height={22} />
+          <View style={styles.train}>
+            <PlaceholderBar width={width} />
+            <PlaceholderBar width="30%" />
+          </View>
         </View>
-        <PlaceholderBar width={72} height={22} />
-      </View>
+      ))}
     </LoadingPlaceholder>
   );
 }
@@ -106,5 +108,10 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   detailText: { flexShrink: 1 },
-  placeholder: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  placeholder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 });

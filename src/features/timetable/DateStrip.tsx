@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { type ScaledSize, ScrollView, useWindowDimensions } from 'react-native';
 
 import { Text, Touchable } from '../../components/ui';
 import { formatDate } from '../../domain/dateLabels';
@@ -10,6 +10,15 @@ import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 const DAY_WIDTH = 60;
 /** How many days stay visible before the selected one. */
 const LEADING_DAY_COUNT = 2;
+
+/** Returns a width near `DAY_WIDTH` at which the screen's edge halves a day, as a hint to scroll. */
+function getDayWidth({ width, fontScale }: ScaledSize): number {
+  const availableWidth = width - SPACING.gutter;
+  const wholeDayCount = Math.floor(
+    availableWidth / (DAY_WIDTH * Math.max(1, fontScale) + SPACING.sm),
+  );
+  return availableWidth / (wholeDayCount + 0.5) - SPACING.sm;
+}
 
 interface DateStripProps {
   today: string;
@@ -22,7 +31,7 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps): Re
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const dates = useMemo(() => getSearchableDates(today), [today]);
-  const dayWidth = DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const dayWidth = getDayWidth(useWindowDimensions());
   const scrollOffset =
     Math.max(0, dates.indexOf(selectedDate) - LEADING_DAY_COUNT) * (dayWidth + SPACING.sm);
 

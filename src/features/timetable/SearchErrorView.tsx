@@ -23,6 +23,8 @@ interface SearchErrorViewProps {
   isToday: boolean;
   onSelectToday: () => void;
   onChangeStations: () => void;
+  /** For a timetable that is not published even for today, which no other search fixes. */
+  onRetry?: () => void;
 }
 
 export function SearchErrorView({
@@ -30,6 +32,7 @@ export function SearchErrorView({
   isToday,
   onSelectToday,
   onChangeStations,
+  onRetry,
 }: SearchErrorViewProps): ReactElement {
   const { t } = useTranslation();
   const isDateError = code === 'date_out_of_range' || code === 'timetable_not_published';
@@ -43,11 +46,11 @@ export function SearchErrorView({
       )}
       message={t(`errors.${code}`)}
     >
-      {isDateError && !isToday ? (
+      {!isDateError && <Button label={t('timetable.changeStations')} onPress={onChangeStations} />}
+      {isDateError && !isToday && (
         <Button label={t('timetable.showToday')} onPress={onSelectToday} />
-      ) : (
-        <Button label={t('timetable.changeStations')} onPress={onChangeStations} />
       )}
+      {isDateError && isToday && onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
     </EmptyView>
   );
 }

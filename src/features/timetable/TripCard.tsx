@@ -55,8 +55,9 @@ function TripCardView({
   const noticeLabel = trip.noticeIds.length > 0 ? t('notices.worksOnLine') : null;
   const reportLabel =
     trip.reportCount > 0 ? t('trains.reportCount', { count: trip.reportCount }) : null;
+  const isDirectionInline = !isCompact && phase !== 'possiblyDeparted' && reportLabel === null;
   const direction = (
-    <Text variant="label" color="secondaryText" style={!isCompact && layout.fill}>
+    <Text variant="label" color="secondaryText" style={isDirectionInline && layout.fill}>
       {timingLabel !== null && (
         <>
           <Text variant="label" weight="semibold" color={isNext ? 'primaryText' : 'secondaryText'}>
@@ -85,11 +86,11 @@ function TripCardView({
       <TripTimes status={status} />
       <View style={styles.details}>
         <TrainNumberBadge number={trip.number} category={trip.category} />
-        {isCompact ? <View style={layout.fill} /> : direction}
+        {isDirectionInline ? direction : <View style={layout.fill} />}
         <ReportCount count={trip.reportCount} />
         {hasDelay && <DelayBadge delay={departureDelay} />}
       </View>
-      {isCompact && direction}
+      {!isDirectionInline && direction}
       {noticeLabel !== null && (
         <View style={styles.notice}>
           <Icon name="construct-outline" size={16} color="warning" />

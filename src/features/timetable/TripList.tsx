@@ -127,6 +127,7 @@ export function TripList({
         isToday={isToday}
         onSelectToday={() => onSelectDate(today)}
         onChangeStations={onChangeStations}
+        onRetry={refresh}
       />
     );
   }

@@ -5,7 +5,13 @@ import { ExpectedTime } from '../../components/train/ExpectedTime';
 import { Text } from '../../components/ui';
 import { formatDuration } from '../../domain/dateLabels';
 import { getArrivalDayOffset, getDurationMinutes, type TripStatus } from '../../domain/trips';
-import { createThemedStyles, SPACING, useIsCompactLayout } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALES,
+  SPACING,
+  TYPOGRAPHY,
+  useIsCompactLayout,
+} from '../../theme';
 
 /** With larger text, the duration no longer fits between the times. */
 const MAX_INLINE_FONT_SCALE = 1.2;
@@ -16,7 +22,9 @@ export function TripTimes({ status }: { status: TripStatus }): ReactElement {
   const isCompact = useIsCompactLayout();
   const { trip, phase } = status;
   const dayOffset = getArrivalDayOffset(status);
-  const isLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = fontScale > MAX_INLINE_FONT_SCALE;
+  const timeHeight = TYPOGRAPHY.title.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.title);
   const duration = (
     <Text variant="caption" color="secondaryText" isCentered style={styles.duration}>
       {formatDuration(getDurationMinutes(status))}
@@ -32,7 +40,7 @@ export function TripTimes({ status }: { status: TripStatus }): ReactElement {
           scheduledPosition={isCompact ? 'below' : 'after'}
           isMuted={phase === 'departed'}
         />
-        <View style={styles.connector}>
+        <View style={[styles.connector, { minHeight: timeHeight }]}>
           <View style={styles.line} />
           {!isLargeText && duration}
           {!isLargeText && <View style={styles.line} />}
@@ -42,7 +50,7 @@ export function TripTimes({ status }: { status: TripStatus }): ReactElement {
             scheduledAt={trip.schedArr}
             displayedAt={status.arrivalAt}
             delay={status.arrivalDelay}
-            scheduledPosition={isCompact ? 'below' : 'before'}
+            scheduledPosition={isCompact ? 'belowEnd' : 'before'}
             isMuted={phase === 'departed'}
           />
           {dayOffset > 0 && (
@@ -58,7 +66,7 @@ export function TripTimes({ status }: { status: TripStatus }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   connector: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   line: { flex: 1, height: 2, borderRadius: 1, backgroundColor: colors.border },
   duration: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ interface StopListProps extends Refresh {
   train: TrainDetail;
   passengerStations: PassengerStations;
   updatedAt: number;
+  footer?: ReactNode;
 }
 
 /** Not virtualised: a train has a few dozen stops, and the first scroll needs their real heights. */
@@ -30,6 +31,7 @@ export function StopList({
   train,
   passengerStations,
   updatedAt,
+  footer,
   isRefreshing,
   refresh,
 }: StopListProps): ReactElement {
@@ -70,7 +72,8 @@ export function StopList({
           ))}
         </View>
       </Surface>
-      <Text variant="caption" color="secondaryText" isCentered style={styles.freshness}>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <Text variant="caption" color="secondaryText" isCentered style={styles.footer}>
         {freshnessLabel}
       </Text>
     </ScrollView>
@@ -79,5 +82,5 @@ export function StopList({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.sm },
-  freshness: { marginTop: SPACING.md },
+  footer: { marginTop: SPACING.md },
 });

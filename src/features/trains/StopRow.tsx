@@ -14,6 +14,8 @@ import { StopRail } from './StopRail';
 
 const TIME_COLUMN_WIDTH = 50;
 const MIN_ROW_HEIGHT = 56;
+/** Beyond it, a name such as Jastrebarsko no longer fits beside the time. */
+const MAX_NAME_FONT_SCALE = 1.7;
 
 /** Without a live value, a countdown to the scheduled time could be wrong, so there is none. */
 function formatNextStop({ arrival, departure }: StopStatus, now: number, t: TFunction): string {
@@ -82,6 +84,8 @@ export function StopRow({ status, isFirst, isLast, now, onLayout }: StopRowProps
         <Text
           weight={phase === 'next' || passengerRole ? 'semibold' : isPassed ? 'regular' : 'medium'}
           color={isPassed || stop.cancelled ? 'secondaryText' : 'text'}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          style={styles.name}
         >
           {stop.stationName}
         </Text>
@@ -121,6 +125,7 @@ const styles = StyleSheet.create({
   innerRow: { minHeight: MIN_ROW_HEIGHT },
   time: { paddingVertical: SPACING.sm },
   details: { flex: 1, alignItems: 'flex-start', gap: SPACING.xxs, paddingVertical: SPACING.sm },
+  name: { alignSelf: 'stretch' },
   departure: {
     flexDirection: 'row',
     flexWrap: 'wrap',

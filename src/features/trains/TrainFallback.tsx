@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import type { ViewState } from '../../domain/viewState';
 import { isClientError } from '../../lib/apiError';
-import { SPACING } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 
 const PLACEHOLDER_NAME_WIDTHS = ['60%', '40%', '50%', '35%', '55%', '45%'] as const;
 
@@ -27,6 +27,7 @@ interface TrainFallbackProps {
 /** Train Detail while it has no train: loading, unknown, offline or failed. */
 export function TrainFallback({ state, onBack, onRetry }: TrainFallbackProps): ReactElement {
   const { t } = useTranslation();
+  const isLoading = state.kind === 'loading';
 
   function renderContent(): ReactElement {
     if (state.kind === 'loading') {
@@ -59,8 +60,18 @@ export function TrainFallback({ state, onBack, onRetry }: TrainFallbackProps): R
 
   return (
     <Page>
-      <PageHeader variant="hero" title={t('trains.fallbackTitle')} onBack={onBack} />
+      <PageHeader variant="hero" title={t('trains.fallbackTitle')} onBack={onBack}>
+        {isLoading && (
+          <View style={styles.headerPlaceholder}>
+            <PlaceholderBar color="headerControl" width="35%" />
+            <PlaceholderBar color="headerControl" width="60%" height={32} />
+            <PlaceholderBar color="headerControl" width="100%" height={8} />
+            <PlaceholderBar color="headerControl" width="25%" />
+          </View>
+        )}
+      </PageHeader>
       <ScrollView contentContainerStyle={[layout.content, styles.content]}>
+        {isLoading && <PlaceholderBar width="100%" height={SIZES.touchTarget} />}
         {renderContent()}
       </ScrollView>
     </Page>
@@ -68,7 +79,8 @@ export function TrainFallback({ state, onBack, onRetry }: TrainFallbackProps): R
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.md },
+  headerPlaceholder: { gap: SPACING.md, marginTop: SPACING.xs },
+  content: { gap: SPACING.md, paddingTop: SPACING.md },
   placeholderRow: {
     flexDirection: 'row',
     alignItems: 'center',

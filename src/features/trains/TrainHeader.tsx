@@ -17,9 +17,7 @@ import {
   type TrainDetail,
 } from '../../domain/trains';
 import { useNow } from '../../hooks/app/useNow';
-import { SPACING, useIsCompactLayout } from '../../theme';
-
-const MAX_FONT_SCALE = 1.3;
+import { MAX_FONT_SCALES, SPACING, useIsCompactLayout } from '../../theme';
 
 /** Returns the station that matters in the train's state, and the line above it. */
 function getHeadline(
@@ -51,7 +49,7 @@ function getHeadline(
 
 /** The header does not scroll, so at 200% its text would leave no space for the stops. */
 function HeaderText(props: TextProps): ReactElement {
-  return <Text {...props} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
+  return <Text {...props} maxFontSizeMultiplier={MAX_FONT_SCALES.display} />;
 }
 
 interface TrainHeaderProps {

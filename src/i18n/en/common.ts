@@ -25,6 +25,7 @@ export const common = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  dateAndTime: '{{date}} {{time}}',
   countdown: 'in {{duration}}',
   countdownNow: 'now',
   tabs: { now: 'Now', timetable: 'Timetable', trains: 'Trains', map: 'Map', stations: 'Stations' },

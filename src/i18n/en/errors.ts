@@ -31,7 +31,7 @@ export const errors = {
   moderator_required: 'Only moderators can review flagged reports.',
   author_not_found: 'The author has deleted their account.',
   same_station: 'Choose two different stations',
-  date_out_of_range: 'Choose a date from today to 30 days ahead',
+  date_out_of_range: 'Choose a date from today to 30 days ahead.',
   station_not_found: "We don't know this station. It may have been renamed.",
   timetable_not_published: "The timetable for this date hasn't been published yet.",
   ride_too_far: 'You need to be within 2 km of the train or a station on its current stretch.',

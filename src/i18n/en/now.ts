@@ -11,7 +11,8 @@ export const now = {
   loadFailed: "Couldn't load this. Pull down to try again.",
   noDepartures: 'No direct trains in the next 30 days',
   noLaterDepartures: 'No later direct train',
-  cancelledDepartures: 'Cancelled: {{times}}',
+  cancelledDeparture: 'The {{times}} train is cancelled',
+  cancelledDepartures: 'Cancelled trains: {{times}}',
   seeAll: 'See all',
   traffic: {
     normal: 'Traffic is normal',

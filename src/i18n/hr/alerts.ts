@@ -9,6 +9,7 @@ export const alerts = {
   view: 'Prikaži',
   allow: 'Dopusti obavijesti',
   openSettings: 'Otvori postavke',
-  permissionDenied: 'Obavijesti su isključene, pa ćete upozorenja vidjeti samo u aplikaciji.',
+  permissionDenied:
+    'Peronu je isključeno slanje obavijesti na mobitel, pa ćete upozorenja vidjeti samo u aplikaciji.',
   settings: 'Postavke',
 };

@@ -25,6 +25,7 @@ export const common = {
   minutes: '{{minutes}}\u00A0min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  dateAndTime: '{{date}} u\u00A0{{time}}',
   countdown: 'za {{duration}}',
   countdownNow: 'sada',
   tabs: {

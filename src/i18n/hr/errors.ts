@@ -25,7 +25,7 @@ export const errors = {
   moderator_required: 'Prijavljene dojave mogu pregledavati samo moderatori.',
   author_not_found: 'Autor je izbrisao svoj račun.',
   same_station: 'Odaberite dva različita kolodvora',
-  date_out_of_range: 'Odaberite datum od danas do 30 dana unaprijed',
+  date_out_of_range: 'Odaberite datum od danas do 30 dana unaprijed.',
   station_not_found: 'Ne poznajemo taj kolodvor. Možda je preimenovan.',
   timetable_not_published: 'Vozni red za taj datum još nije objavljen.',
   ride_too_far: 'Morate biti najviše 2 km od vlaka ili od kolodvora na dionici kojom upravo vozi.',

@@ -11,7 +11,8 @@ export const now = {
   loadFailed: 'Učitavanje nije uspjelo. Povucite prema dolje za novi pokušaj.',
   noDepartures: 'Nema izravnih vlakova u sljedećih 30 dana',
   noLaterDepartures: 'Nema kasnijeg izravnog vlaka',
-  cancelledDepartures: 'Otkazano: {{times}}',
+  cancelledDeparture: 'Otkazan je polazak u {{times}}',
+  cancelledDepartures: 'Otkazani polasci: {{times}}',
   seeAll: 'Prikaži sve',
   traffic: {
     normal: 'Promet je redovit',

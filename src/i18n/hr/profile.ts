@@ -36,7 +36,7 @@ export const profile = {
     },
     account: {
       title: 'Vaš račun',
-      text: 'Ime za prikaz, jezik te adresa e-pošte i nečitljiv zapis lozinke ili identifikator koji izda Google ili Apple.',
+      text: 'Ime za prikaz i jezik. Za prijavu čuvamo adresu e-pošte i nečitljiv zapis lozinke ili vaš identifikator kod Googlea odnosno Applea.',
     },
     favourites: {
       title: 'Spremljeni vlakovi i rute',
@@ -48,7 +48,7 @@ export const profile = {
     },
     reports: {
       title: 'Dojave',
-      text: 'Vaše dojave, javne uz vaše ime za prikaz, dojave koje ste prijavili i eventualna suspenzija. Izbrišete li račun, dojave ostaju bez vašeg imena.',
+      text: 'Vaše dojave (javno vidljive uz vaše ime za prikaz), dojave koje ste prijavili i eventualna suspenzija. Izbrišete li račun, dojave ostaju bez vašeg imena.',
     },
     timetable: {
       title: 'Vozni red i obavijesti',
