@@ -10,7 +10,7 @@ import { formatSpokenTrain, getTrainDelay, type Train, type TrainDetail } from '
 const MIN_ZOOM_FOR_ALL_STOP_NAMES = 8.5;
 const TRAIN_LABEL_SIZE = { width: 50, height: 29 };
 const STOP_NAME_SIZE = { characterWidth: 7, padding: 12, height: 18, offsetY: 17 };
-const Z_INDEXES = { stop: 1, dot: 2, namedStop: 3, label: 4, user: 5, selected: 6 };
+const Z_INDEXES = { stop: 1, user: 2, dot: 3, namedStop: 4, label: 5, selected: 6 };
 const CATEGORY_PRIORITIES: Train['category'][] = [
   'international',
   'fast',

@@ -11,7 +11,8 @@ const MARKER_SIZES = {
   selected: { width: 80, height: 54 },
   stop: { width: 12, height: 12 },
   namedStop: { width: 190, height: 52 },
-  user: { width: 36, height: 36 },
+  // Trains lie above the user, whose halo is wider than a label and stays visible around one.
+  user: { width: 72, height: 72 },
 };
 
 /** The size includes a transparent margin that enlarges the touch target. */
