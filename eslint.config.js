@@ -47,15 +47,12 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        ...[
-          'date-fns',
-          'date-fns/locale',
-          '@expo/vector-icons',
-          '@expo-google-fonts/inter',
-        ].map((name) => ({
-          name,
-          message: 'Import from a subpath: Metro bundles every module of a package index.',
-        })),
+        ...['date-fns', 'date-fns/locale', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
+          (name) => ({
+            name,
+            message: 'Import from a subpath: Metro bundles every module of a package index.',
+          }),
+        ),
       ],
     },
   },
