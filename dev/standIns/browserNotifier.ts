@@ -2,13 +2,13 @@ import type { LocalNotification, Notifier } from '../../src/services/device/noti
 import { FONT_FAMILIES, LIGHT_COLORS } from '../../src/theme';
 import { getDeviceSettings, updateDeviceSettings } from '../deviceSettings';
 
+const BANNER_CLASS = 'notification-banner';
 const BANNER_DURATION_MS = 8000;
 const BANNER_STYLE = `position: fixed; z-index: 10000; left: 8px; right: 8px;
   top: calc(env(safe-area-inset-top) + 8px); padding: 12px 16px; border: 0; border-radius: 20px;
   font: 14px/20px ${FONT_FAMILIES.regular}; text-align: left; cursor: pointer;
   color: ${LIGHT_COLORS.text}; background: ${LIGHT_COLORS.surface}; box-shadow: 0 6px 24px #0005`;
 
-const banners = new Set<HTMLElement>();
 const tapListeners = new Set<(data: unknown) => void>();
 
 function showBanner({ title, body, data }: LocalNotification): void {
@@ -16,6 +16,7 @@ function showBanner({ title, body, data }: LocalNotification): void {
   heading.textContent = title;
   heading.style.fontFamily = FONT_FAMILIES.semibold;
   const banner = document.createElement('button');
+  banner.className = BANNER_CLASS;
   banner.style.cssText = BANNER_STYLE;
   banner.append(heading, body);
   banner.onclick = () => {
@@ -23,7 +24,6 @@ function showBanner({ title, body, data }: LocalNotification): void {
     tapListeners.forEach((listener) => listener(data));
   };
   document.body.append(banner);
-  banners.add(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }
 
@@ -43,8 +43,7 @@ export const browserNotifier: Notifier = {
   },
   show: async (notification) => showBanner(notification),
   async dismissAll() {
-    banners.forEach((banner) => banner.remove());
-    banners.clear();
+    document.querySelectorAll(`.${BANNER_CLASS}`).forEach((banner) => banner.remove());
   },
   subscribeToTaps(listener) {
     tapListeners.add(listener);

@@ -102,7 +102,10 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Large styles grow less than body text, as the platforms' own do, so that headers leave room. */
-export const MAX_FONT_SCALES = { display: 1.3, title: 1.6 } as const;
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> & { title: number } = {
+  display: 1.3,
+  title: 1.6,
+};
 
 export const SPACING = {
   xxs: 2,

@@ -30,10 +30,9 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxFontScales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

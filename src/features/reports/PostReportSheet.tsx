@@ -27,6 +27,7 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
   const showToast = useToast();
   const isOnline = useIsOnline();
   const waitSeconds = usePostWaitSeconds();
+  const isWaiting = waitSeconds > 0;
   const { control, handleSubmit, formState } = useReportForm(ride.tripId);
   const { mutate, error, isPending } = usePostReportMutation(ride.tripId);
 
@@ -40,7 +41,7 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
     if (!isOnline) {
       return <Banner tone="warning" icon="cloud-offline-outline" message={t('reports.offline')} />;
     }
-    if (waitSeconds > 0) {
+    if (isWaiting) {
       return (
         <Banner tone="warning" icon="hourglass-outline" message={t('errors.report_too_soon')} />
       );
@@ -56,26 +57,21 @@ export function PostReportSheet({ ride, onPosted, onClose }: PostReportSheetProp
     );
   }
 
-  const submit = handleSubmit((values) => mutate(values, { onSuccess: handleSuccess }));
   const footer = (
     <>
       {renderBanner()}
-      {waitSeconds > 0 ? (
-        <Button
-          variant="secondary"
-          label={t('reports.postAfter', { time: formatWaitTime(waitSeconds) })}
-          isDisabled
-          onPress={submit}
-          style={styles.countdown}
-        />
-      ) : (
-        <Button
-          label={t('reports.post')}
-          isLoading={isPending}
-          isDisabled={!isOnline}
-          onPress={submit}
-        />
-      )}
+      <Button
+        variant={isWaiting ? 'secondary' : 'primary'}
+        label={
+          isWaiting
+            ? t('reports.postAfter', { time: formatWaitTime(waitSeconds) })
+            : t('reports.post')
+        }
+        isLoading={isPending && !isWaiting}
+        isDisabled={!isOnline || isWaiting}
+        onPress={handleSubmit((values) => mutate(values, { onSuccess: handleSuccess }))}
+        style={isWaiting && styles.countdown}
+      />
     </>
   );
 
